@@ -1,0 +1,75 @@
+// Requests and replies for getting into a round.
+import type { Game } from '../round/card';
+import type { Round, RoundStatus, Seat } from '../round/round';
+
+export type OpenSeat = Pick<Seat, 'playerId' | 'name' | 'foursome' | 'handicap'>;
+
+/** All that an open code shows to someone who has not joined. */
+export interface JoinPreview {
+  roundId: string;
+  courseName: string;
+  holes: 9 | 18;
+  status: RoundStatus;
+  joiningOpen: boolean;
+  organizerName: string;
+  games: Pick<Game, 'type' | 'stake'>[];
+  openSeats: OpenSeat[];
+  /** True if the caller's token already opens the round. */
+  isMember: boolean;
+}
+
+/** `GET /codes/:code`, with or without a token. A finished round answers only its members. */
+export interface PreviewReply {
+  preview: JoinPreview;
+}
+
+/** `POST /rounds/join`, with `code` or with a personal link's `inviteToken`. */
+export interface JoinRequest {
+  code?: string;
+  inviteToken?: string;
+  playerId?: string;
+  guestName?: string;
+  /** A UUID made on the phone. Sending it again gives the same seat. */
+  joinKey?: string;
+}
+
+export interface GuestPass {
+  token: string;
+  guestId: string;
+}
+
+/** A guest also gets a pass, good for this round only. */
+export interface JoinReply extends Partial<GuestPass> {
+  round: Round;
+  /** Null for an organizer who is not playing. */
+  playerId: string | null;
+}
+
+/** `POST /rounds/:id/adopt`, signed in: the account takes over the guest's seat. Answers a `JoinReply`. */
+export interface AdoptRequest {
+  guestToken: string;
+}
+
+/** `POST /invites`: for a friend, or for a placeholder's seat in a round. */
+export type InviteRequest = { channel: 'sms' | 'qr' } & (
+  { name: string; phone: string } | { roundId: string; playerId: string }
+);
+
+export interface InviteReply {
+  invite: {
+    token: string;
+    url: string;
+    expiresAt: number;
+    /** Only for the user who typed this number in. */
+    phone: string | null;
+  };
+}
+
+/** `GET /invites/:token`, with or without a token. */
+export interface InvitePreviewReply {
+  invite: {
+    name: string;
+    invitedBy: string;
+    seat: { playerId: string; preview: JoinPreview } | null;
+  };
+}

@@ -1,0 +1,70 @@
+// Requests and replies of the round routes.
+import type { Course, Game, Player } from '../round/card';
+import type { Outcome, PlayerChange } from '../round/changes';
+import type { FrozenSettlement, Round, RoundStatus, SeatLink } from '../round/round';
+import type { Problem } from './problem';
+
+/** `POST /rounds`, `GET /rounds/:id`, `POST /rounds/:id/start`, `/open`, `/code` */
+export interface RoundReply {
+  round: Round;
+}
+
+/** `POST /rounds/:id/changes`. With `sentAt`, the server corrects each `editedAt` for the phone's clock. */
+export interface ChangeBatch {
+  sentAt?: number;
+  changes: PlayerChange[];
+}
+
+export interface ChangeResult {
+  changeId: string;
+  status: Outcome['status'];
+  /** The round's revision once this change had been judged; 0 if there is no round. */
+  revision: number;
+  error?: Problem;
+}
+
+/** The reply to a `ChangeBatch`, and to `PUT /rounds/:id/scores`. */
+export interface ChangesReply {
+  results: ChangeResult[];
+}
+
+/** `POST /rounds/:id/finish` */
+export interface FinishReply extends RoundReply {
+  settlement: FrozenSettlement;
+}
+
+/** `GET /rounds/:id/presence`: the seats whose phones have a live socket. */
+export interface PresenceReply {
+  connected: string[];
+}
+
+export interface RoundSummary extends Pick<
+  Round,
+  'id' | 'courseName' | 'holes' | 'createdAt' | 'finishedAt'
+> {
+  status: RoundStatus;
+  organizerName: string;
+  isOrganizer: boolean;
+  /** Added by the organizer, and not opened yet. */
+  invited: boolean;
+  playerNames: string[];
+  /** The user's seat, and their result once the round has finished. */
+  playerId: string | null;
+  netCents: number | null;
+}
+
+/** `GET /rounds?cursor=`: newest first. Open rounds come with the first page only. */
+export interface RoundListReply {
+  open: RoundSummary[];
+  finished: RoundSummary[];
+  nextCursor: string | null;
+}
+
+export type Partner = SeatLink & Pick<Player, 'handicap'>;
+
+/** `GET /me/recents`: what a new round can be filled in from, most recent first. */
+export interface RecentsReply {
+  courses: Course[];
+  partners: Partner[];
+  lastRound: (Course & { players: (Player & SeatLink)[]; games: Game[] }) | null;
+}

@@ -1,0 +1,100 @@
+// Every way in which a round can change.
+import type { Problem } from '../protocol/problem';
+import type { Course, CubeAction, Game, Player, Strokes } from './card';
+import type { Round, SeatKind, SeatLink } from './round';
+
+/**
+ * A seat to be made. Before applying, the server turns `phone` into a `userId` and sets `kind` from
+ * its own records, whatever the phone guessed.
+ */
+export interface SeatDraft extends Player {
+  userId?: string | null;
+  phone?: string;
+  kind?: SeatKind;
+}
+
+export interface RoundSetup extends Course {
+  players: SeatDraft[];
+  games: Game[];
+}
+
+/** What a phone may ask for. */
+export type PlayerEdit =
+  | { type: 'round.create'; roundId: string; setup: RoundSetup }
+  | { type: 'round.start' }
+  | { type: 'course.edit'; course: Partial<Course> }
+  | { type: 'joining.set'; open: boolean }
+  | { type: 'player.add'; seat: SeatDraft }
+  | {
+      type: 'player.edit';
+      playerId: string;
+      name?: string;
+      handicap?: number | null;
+      foursome?: number;
+      /** Null puts back the whole round. */
+      fromHole?: number | null;
+      leftAfter?: number | null;
+    }
+  | { type: 'player.swap'; playerId: string; withPlayerId: string }
+  | { type: 'player.remove'; playerId: string }
+  /** Moves whoever holds `duplicateId` into the seat `playerId` that was made for them. */
+  | { type: 'player.merge'; duplicateId: string; playerId: string }
+  | { type: 'seat.free'; playerId: string }
+  /** The organizer marks a foursome's phones as gone, and keeps its card until one comes back. */
+  | { type: 'card.takeOver'; foursome: number }
+  | { type: 'game.put'; game: Game }
+  | { type: 'game.remove'; gameId: string }
+  | { type: 'score.set'; playerId: string; hole: number; strokes: Strokes; baseChangeId?: string }
+  | { type: 'press.add'; gameId: string; startHole: number; initiatedBy: string }
+  | { type: 'press.withdraw'; gameId: string; startHole: number }
+  /** `place` counts the calls already made in that game on that hole. */
+  | { type: 'cube.call'; gameId: string; hole: number; place: number; action: CubeAction; byPlayer: string }
+  | { type: 'cube.undo'; targetChangeId: string };
+
+/** The signed-in user behind a join. */
+export interface JoiningAccount {
+  name: string;
+  handicap: number | null;
+}
+
+/** What only the server may ask for, after checks of its own. The author is the person it acts for. */
+export type ServerEdit =
+  /** Gives the author a new seat. */
+  | { type: 'seat.join'; playerId: string; name: string; handicap: number | null; kind: 'account' | 'guest' }
+  /** Puts the author in an open seat, or marks their own as joined. */
+  | { type: 'seat.take'; playerId: string; account?: JoiningAccount }
+  /** A guest has signed in as the author, who keeps the seat and the guest's unsent changes. */
+  | { type: 'seat.adopt'; guestId: string; account: JoiningAccount }
+  /** The author turns down an invitation. */
+  | { type: 'seat.decline' }
+  /** A claim, its undoing, a new profile name or a deleted account. Works on finished rounds too. */
+  | { type: 'seat.relink'; fromUserId: string; to: SeatLink }
+  | { type: 'organizer.set'; actorId: string }
+  | { type: 'code.set'; joinCode: string }
+  | { type: 'round.finish'; revision?: number };
+
+export type Edit = PlayerEdit | ServerEdit;
+
+export type EditOf<Type extends Edit['type']> = Extract<Edit, { type: Type }>;
+
+export interface ChangeMeta {
+  changeId: string;
+  /** Epoch ms on the server's clock: the caller corrects the phone's before applying. */
+  editedAt: number;
+  /** The confirmed revision that the author saw when typing. */
+  seenRevision?: number;
+}
+
+export type Change<Kind extends Edit = Edit> = Kind & ChangeMeta;
+
+export type PlayerChange = Change<PlayerEdit>;
+
+export interface Author {
+  actorId: string;
+  /** Epoch ms on the server's clock. */
+  now: number;
+}
+
+/** `superseded`: a later edit already stands, or what was asked for is already so. */
+export type Outcome =
+  { status: 'applied'; round: Round } | { status: 'superseded' } | { status: 'refused'; error: Problem };

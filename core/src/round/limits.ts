@@ -1,0 +1,16 @@
+export const LIMITS = {
+  players: 64,
+  games: 64,
+  foursomeSize: 4,
+  maxStrokes: 15,
+  minPar: 3,
+  maxPar: 6,
+  maxHandicap: 54,
+  maxStakeCents: 1_000_000,
+  maxPressAt: 8,
+  nameLength: 60,
+  courseNameLength: 80,
+  idLength: 64,
+  historyEntries: 2000,
+  changesPerBatch: 1200,
+} as const;

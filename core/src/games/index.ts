@@ -1,0 +1,69 @@
+// The one table of games, and what can be said of a game before it is played.
+import type { Card, Game, GameType, Player } from '../round/card';
+import { cube } from './cube';
+import { readGameCard, type GameCard } from './gameCard';
+import { nassau } from './nassau';
+import type { GameRules } from './rules';
+import { sixes } from './sixes';
+import { skins } from './skins';
+import { ninepoint, sixpoint } from './splitPoints';
+import { stableford } from './stableford';
+
+export const GAMES: Record<GameType, GameRules> = {
+  nassau,
+  skins,
+  cube,
+  sixes,
+  stableford,
+  sixpoint,
+  ninepoint,
+};
+
+export const GAME_TYPES = Object.keys(GAMES) as GameType[];
+
+export const gameTitle = (game: Pick<Game, 'type'>): string => GAMES[game.type].title;
+
+export const howItPays = (game: Game): string => GAMES[game.type].howItPays(game);
+
+function playersOf(players: readonly Player[], game: Game): Player[] {
+  const found: Player[] = [];
+  for (const playerId of game.playerIds) {
+    const player = players.find((candidate) => candidate.playerId === playerId);
+    if (player) found.push(player);
+  }
+  return found;
+}
+
+/** What would stop the game from being worked out at all. */
+function shapeProblem(inGame: readonly Player[], game: Game): string | null {
+  const { title, minPlayers, maxPlayers, hasSides } = GAMES[game.type];
+  const count = game.playerIds.length;
+  if (inGame.length < count) return `${title} names a player who is not in the round`;
+  if (new Set(game.playerIds).size < count) return `${title} names a player twice`;
+  if (count < minPlayers || count > maxPlayers) {
+    const needed = minPlayers === maxPlayers ? `exactly ${minPlayers}` : `${minPlayers} to ${maxPlayers}`;
+    return `${title} needs ${needed} players; it has ${count}`;
+  }
+  if (!hasSides) return null;
+  if (!game.sides?.every((side) => side.length > 0)) return `${title} needs a player on each of 2 sides`;
+  const onSides = [...game.sides[0], ...game.sides[1]];
+  const eachOnOneSide = onSides.length === count && game.playerIds.every((id) => onSides.includes(id));
+  return eachOnOneSide ? null : `${title} needs each of its players on exactly one side`;
+}
+
+/** Why this game cannot start with these players, or null if it can. */
+export function lineupProblem(players: readonly Player[], game: Game): string | null {
+  const { title, spansFoursomes } = GAMES[game.type];
+  const inGame = playersOf(players, game);
+  const isSplit = !spansFoursomes && inGame.some(({ foursome }) => foursome !== inGame[0].foursome);
+  return shapeProblem(inGame, game) ?? (isSplit ? `${title} needs all its players in one foursome` : null);
+}
+
+/** Null for a game whose line-up is still wrong, as it may be in set-up. Such a game moves nothing. */
+export function gameCardOf(card: Card, game: Game): GameCard | null {
+  const players = playersOf(card.players, game);
+  return shapeProblem(players, game) === null ? readGameCard(card, game, players) : null;
+}
+
+export const gameCardsOf = (card: Card, games: readonly Game[] = card.games): GameCard[] =>
+  games.flatMap((game) => gameCardOf(card, game) ?? []);

@@ -1,0 +1,38 @@
+// 6-Point and 9-Point: three players split a hole's points. They differ only in where the count starts.
+import { formatMoney } from '../money/format';
+import { OUT } from './gameCard';
+import type { GameRules } from './rules';
+
+const BET = 'points';
+
+/** Points above the average: one for each player beaten, less one for each who was better. */
+const aboveAverage = (scores: readonly number[]): number[] =>
+  scores.map((own) => scores.reduce((sum, other) => sum + Math.sign(other - own), 0));
+
+function splitPoints(average: number): GameRules {
+  return {
+    title: `${average * 3}-Point`,
+    blurb: `Three players split each hole ${average + 2}, ${average}, ${average - 2}`,
+    hasSides: false,
+    spansFoursomes: false,
+    minPlayers: 3,
+    maxPlayers: 3,
+    howItPays: ({ stake }) => `Each point above or below ${average} a hole is ${formatMoney(stake)}`,
+    play({ game, holes, scores }, pay) {
+      scores.forEach((onHole, position) => {
+        if (onHole === null || onHole.includes(OUT)) return;
+        const gaps = aboveAverage(onHole);
+        for (let from = 0; from < gaps.length; from++) {
+          for (let to = 0; to < gaps.length; to++) {
+            // One end of every payment is a single player, so the smaller gap is all that passes.
+            const points = Math.min(-gaps[from], gaps[to]);
+            if (points > 0) pay(BET, holes[position], from, to, points * game.stake);
+          }
+        }
+      });
+    },
+  };
+}
+
+export const sixpoint = splitPoints(2);
+export const ninepoint = splitPoints(3);

@@ -1,0 +1,63 @@
+// What Expo builds the phone and web apps from. docs/phone-app.md describes the settings.
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = process.env.APP_ID || 'app.carryover.golf';
+const PAGE_COLOR = '#000000';
+const CAMERA_REASON = 'Carryover uses the camera to scan a round’s QR code and to read a paper scorecard.';
+
+// The systems hand a web link to an app only over HTTPS.
+const server = process.env.EXPO_PUBLIC_SERVER_URL ? new URL(process.env.EXPO_PUBLIC_SERVER_URL) : null;
+const linkHosts = server?.protocol === 'https:' ? [server.hostname] : [];
+
+const config: ExpoConfig = {
+  name: 'Carryover',
+  slug: 'carryover',
+  scheme: 'carryover',
+  version: '1.0.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: PAGE_COLOR,
+  ios: {
+    bundleIdentifier: APP_ID,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.WRITE_CONTACTS'],
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: ['/join/', '/invite/'].map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    })),
+  },
+  web: { output: 'single', bundler: 'metro' },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_REASON,
+        photosPermission: 'Carryover reads the photo of a paper scorecard that you choose.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-contacts',
+      {
+        contactsPermission:
+          'Carryover looks for friends who already use the app. Numbers are matched, never stored.',
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-localization',
+    'expo-notifications',
+  ],
+};
+
+export default config;

@@ -1,0 +1,41 @@
+// The dimmed layer that sheets and dialogs sit on. A tap outside, Escape or Android's Back closes it.
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { themedStyles } from '@/lib/theme';
+import { useReducedMotion } from '@/lib/theme/motion';
+
+interface OverlayProps {
+  label: string;
+  place: 'center' | 'flex-end';
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Overlay({ label, place, onClose, children }: OverlayProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      animationType={useReducedMotion() ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <View
+        aria-hidden
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <KeyboardAvoidingView behavior="padding" style={[styles.layer, { justifyContent: place }]}>
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { backgroundColor: colors.scrim },
+  layer: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+}));

@@ -1,13 +1,19 @@
 // Who is in a round, and whose card they keep.
+import type { Card } from './card';
 import type { ChangeMeta } from './changes';
 import type { LapsedRight, Round, Seat } from './round';
 
-/** The actor that a seat answers to: its holder, or the account that was added and has not opened it yet. */
-export const actorOf = (seat: Seat): string | null =>
-  seat.holderId ?? (seat.kind === 'account' ? seat.userId : null);
+const accountOf = (seat: Seat): string | null => (seat.kind === 'account' ? seat.userId : null);
+
+/** A seat answers to the phone that holds it and to its account, which are usually one actor. */
+export const actorsOf = (seat: Seat): string[] =>
+  [...new Set([seat.holderId, accountOf(seat)])].filter((actorId) => actorId !== null);
 
 export const seatOf = (round: Round, actorId: string): Seat | undefined =>
-  round.players.find((seat) => actorOf(seat) === actorId);
+  round.players.find((seat) => seat.holderId === actorId || accountOf(seat) === actorId);
+
+export const seatById = (round: Round, playerId: string): Seat | undefined =>
+  round.players.find((seat) => seat.playerId === playerId);
 
 export const isOrganizer = (round: Round, actorId: string): boolean => round.organizerId === actorId;
 
@@ -19,9 +25,9 @@ export const isMember = (round: Round, actorId: string): boolean =>
 export const maySubmit = (round: Round, actorId: string): boolean =>
   isMember(round, actorId) || round.lapsedRights.some((right) => right.actorId === actorId);
 
-export const isOpenSeat = (seat: Seat): boolean => actorOf(seat) === null;
+export const isOpenSeat = (seat: Seat): boolean => actorsOf(seat).length === 0;
 
-export const foursomeNumbers = (round: Pick<Round, 'players'>): number[] =>
+export const foursomeNumbers = (round: Pick<Card, 'players'>): number[] =>
   [...new Set(round.players.map((seat) => seat.foursome))].sort((a, b) => a - b);
 
 export const seatsIn = (round: Round, foursome: number): Seat[] =>
@@ -48,7 +54,7 @@ export function couldScoreFor(round: Round, actorId: string, seat: Seat, typed: 
 /** Notes each right to score that a roster change took away. Removed players keep none. */
 export function withLapsedRights(before: Round, after: Round, now: number): Round {
   const seatsAfter = new Map(after.players.map((seat) => [seat.playerId, seat]));
-  const actors = new Set([before.organizerId, ...before.players.flatMap((seat) => actorOf(seat) ?? [])]);
+  const actors = new Set([before.organizerId, ...before.players.flatMap(actorsOf)]);
   const wasRemoved = (actorId: string): boolean => {
     const seat = seatOf(before, actorId);
     return seat !== undefined && !seatsAfter.has(seat.playerId) && !isMember(after, actorId);

@@ -61,14 +61,14 @@ export interface JoiningAccount {
 export type ServerEdit =
   /** Gives the author a new seat. */
   | { type: 'seat.join'; playerId: string; name: string; handicap: number | null; kind: 'account' | 'guest' }
-  /** Puts the author in an open seat, or marks their own as joined. */
-  | { type: 'seat.take'; playerId: string; account?: JoiningAccount }
+  /** Puts the author in an open seat, or marks their own as joined. `invited` passes closed joining. */
+  | { type: 'seat.take'; playerId: string; account?: JoiningAccount; invited?: boolean }
   /** A guest has signed in as the author, who keeps the seat and the guest's unsent changes. */
   | { type: 'seat.adopt'; guestId: string; account: JoiningAccount }
   /** The author turns down an invitation. */
   | { type: 'seat.decline' }
   /** A claim, its undoing, a new profile name or a deleted account. Works on finished rounds too. */
-  | { type: 'seat.relink'; fromUserId: string; to: SeatLink }
+  | { type: 'seat.relink'; fromUserId: string; to: SeatLink; playerId?: string }
   | { type: 'organizer.set'; actorId: string }
   | { type: 'code.set'; joinCode: string }
   | { type: 'round.finish'; revision?: number };

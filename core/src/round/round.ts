@@ -73,6 +73,8 @@ export interface Round extends Card {
   /** Null until the server has the round. */
   joinCode: string | null;
   joiningOpen: boolean;
+  /** The last revision at which someone joined or declined, which an organizer with no signal cannot see. */
+  joinRevision?: number;
   players: Seat[];
   /** Removed players, kept so that the history can name them. */
   formerPlayers: (SeatLink & { playerId: string })[];

@@ -1,0 +1,137 @@
+// Creating, starting and ending a round, and its course and settings.
+import { settle } from '../../money/settlement';
+import { PROBLEMS, type Problem } from '../../protocol/problem';
+import { foursomeNumbers, seatsIn } from '../access';
+import type { Course } from '../card';
+import type { Author, Change, EditOf } from '../changes';
+import { courseOf } from '../course';
+import { holeNumbers } from '../holes';
+import { LIMITS } from '../limits';
+import { startProblem } from '../readiness';
+import type { Round, Seat } from '../round';
+import { courseProblem, firstProblem, setupProblem } from '../validation';
+import {
+  blankRow,
+  foursomeFull,
+  gameWithout,
+  hasScores,
+  missedAJoin,
+  seatFrom,
+  withEveryoneIn,
+} from './seating';
+import { ALREADY_SO, type Handler, type Verdict } from './verdict';
+
+const blankRows = (course: Course, players: Seat[]): Pick<Round, 'scores' | 'stamps'> => {
+  const rows = Object.fromEntries(players.map((seat) => [seat.playerId, blankRow(course)]));
+  return { scores: rows, stamps: rows };
+};
+
+export const alreadySeated = (seat: Seat): Problem => ({
+  key: 'player.duplicate',
+  message: `${seat.name} is already in the round`,
+});
+
+export function createRound(change: Change<EditOf<'round.create'>>, author: Author): Verdict {
+  const { setup } = change;
+  const players = setup.players.map((draft) => seatFrom(draft, author.actorId));
+  const round: Round = {
+    ...courseOf(setup),
+    ...blankRows(setup, players),
+    id: change.roundId,
+    revision: 1,
+    status: 'setup',
+    organizerId: author.actorId,
+    joinCode: null,
+    joiningOpen: true,
+    players,
+    formerPlayers: [],
+    games: setup.games,
+    presses: [],
+    cubeEvents: [],
+    lapsedRights: [],
+    history: [],
+    createdAt: change.editedAt,
+    startedAt: null,
+    finishedAt: null,
+    settlement: null,
+  };
+  const crowded = foursomeNumbers(round).find(
+    (foursome) => seatsIn(round, foursome).length > LIMITS.foursomeSize,
+  );
+  const twice = (seat: Seat, index: number): Problem | null =>
+    seat.userId !== null && players.findIndex((other) => other.userId === seat.userId) < index
+      ? alreadySeated(seat)
+      : null;
+  return (
+    setupProblem(setup) ??
+    firstProblem('players', players, twice) ??
+    (crowded === undefined ? { round: withEveryoneIn(round) } : foursomeFull(crowded))
+  );
+}
+
+export const startRound: Handler<'round.start'> = (round, change) => {
+  if (round.status === 'live') return ALREADY_SO;
+  const problem = startProblem(round);
+  // Scores may be queued behind a Start tapped with no signal, so a join that it never saw cannot undo it.
+  if (problem && !missedAJoin(round, change)) return problem;
+  const noHandicap = round.players.filter((seat) => seat.handicap === null).map((seat) => seat.playerId);
+  const games = round.games.map((game) =>
+    game.net && game.options.everyone ? gameWithout(game, noHandicap) : game,
+  );
+  return { round: { ...round, games, status: 'live', startedAt: change.editedAt }, note: 'Round started' };
+};
+
+export const finishRound: Handler<'round.finish'> = (round, change, { now }) => {
+  if (round.status === 'setup') return NOT_STARTED;
+  if (change.revision !== undefined && change.revision !== round.revision - 1) return PROBLEMS.roundMoved;
+  const settlement = { ...settle(round), computedAt: now };
+  return { round: { ...round, status: 'finished', finishedAt: now, settlement }, note: 'Round ended' };
+};
+
+export const NOT_STARTED: Problem = { key: 'round.notStarted', message: 'The round has not started yet' };
+
+function courseNotes(before: Course, after: Course): string[] {
+  const changed = (label: string, field: 'par' | 'strokeIndex'): string[] =>
+    holeNumbers(after).flatMap((hole, slot) =>
+      before[field][slot] === after[field][slot]
+        ? []
+        : `Hole ${hole} ${label}, ${before[field][slot]} → ${after[field][slot]}`,
+    );
+  const renamed = before.courseName === after.courseName ? [] : ['Course renamed'];
+  return [...renamed, ...changed('par', 'par'), ...changed('index', 'strokeIndex')];
+}
+
+export const editCourse: Handler<'course.edit'> = (round, change) => {
+  const course = courseOf({ ...round, ...change.course });
+  const problem = courseProblem(course);
+  if (problem) return problem;
+  if (course.holes === round.holes && course.firstHole === round.firstHole) {
+    const notes = courseNotes(round, course);
+    return notes.length === 0 ? ALREADY_SO : { round: { ...round, ...course }, note: notes.join(' · ') };
+  }
+  const underWay =
+    round.players.some((seat) => hasScores(round, seat.playerId)) ||
+    round.presses.length + round.cubeEvents.length > 0;
+  if (underWay)
+    return { key: 'course.underWay', message: 'The holes cannot change once play is on the card' };
+  const players = round.players.map(({ fromHole, leftAfter, ...seat }) => seat);
+  return {
+    round: { ...round, ...course, players, ...blankRows(course, players) },
+    note: `Now ${course.holes} holes, from hole ${course.firstHole}`,
+  };
+};
+
+export const setJoining: Handler<'joining.set'> = (round, { open }) =>
+  round.joiningOpen === open
+    ? ALREADY_SO
+    : { round: { ...round, joiningOpen: open }, note: open ? 'Joining opened' : 'Joining closed' };
+
+export const setCode: Handler<'code.set'> = (round, { joinCode }) => ({
+  round: { ...round, joinCode },
+  note: round.joinCode === null ? undefined : 'Join code changed',
+});
+
+export const setOrganizer: Handler<'organizer.set'> = (round, { actorId }) => ({
+  round: { ...round, organizerId: actorId },
+  note: 'The round has a new organizer',
+});

@@ -1,0 +1,26 @@
+// What each kind of edit answers. `apply.ts` turns it into an outcome.
+import type { Problem } from '../../protocol/problem';
+import type { Author, Change, Edit, EditOf } from '../changes';
+import type { Correction, Round } from '../round';
+
+export interface Edited {
+  round: Round;
+  /** The line for the history. */
+  note?: string;
+  correction?: Correction;
+}
+
+export const ALREADY_SO = 'already so';
+
+export type Verdict = Edited | Problem | typeof ALREADY_SO;
+
+/** `round` already has the revision that this edit would give it. */
+export type Handler<Type extends Edit['type']> = (
+  round: Round,
+  change: Change<EditOf<Type>>,
+  author: Author,
+) => Verdict;
+
+export const NO_SUCH_PLAYER: Problem = { key: 'player.notFound', message: 'That player is not in the round' };
+
+export const NO_SUCH_GAME: Problem = { key: 'game.notFound', message: 'That game is not in the round' };

@@ -1,0 +1,137 @@
+// What makes a course, a player or a game well formed, for a change and for a round file alike.
+import type { Problem } from '../protocol/problem';
+import type { Course, Game, Player, Strokes } from './card';
+import { hasHole, holeNumbers, positionOf, type Layout } from './holes';
+import { LIMITS } from './limits';
+
+export interface NumberRule {
+  allows: (value: number) => boolean;
+  message: string;
+}
+
+const whole = (what: string, min: number, max: number): NumberRule => ({
+  allows: (value) => Number.isInteger(value) && value >= min && value <= max,
+  message: `${what} a whole number from ${min} to ${max}`,
+});
+
+export const RULES = {
+  strokes: whole('A score is', 1, LIMITS.maxStrokes),
+  par: whole('Par is', LIMITS.minPar, LIMITS.maxPar),
+  strokeIndex: whole('An index is', 1, 18),
+  handicap: whole('A round handicap is', 0, LIMITS.maxHandicap),
+  foursome: whole('A group is', 1, LIMITS.players),
+  pressAt: whole('The holes down for a press are', 1, LIMITS.maxPressAt),
+  stake: {
+    allows: (cents) => cents % 100 === 0 && cents >= 0 && cents <= LIMITS.maxStakeCents,
+    message: 'A stake is whole dollars, from $0 to $10,000',
+  },
+} satisfies Record<string, NumberRule>;
+
+export const badField = (field: string, message: string): Problem => ({
+  key: 'input.invalid',
+  message,
+  field,
+});
+
+/** Places a part's problem inside the whole, so that the field names the full path. */
+export const within = (path: string, problem: Problem | null): Problem | null =>
+  problem && { ...problem, field: problem.field ? `${path}.${problem.field}` : path };
+
+export function firstProblem<Item>(
+  path: string,
+  items: readonly Item[],
+  check: (item: Item, index: number) => Problem | null,
+): Problem | null {
+  for (const [index, item] of items.entries()) {
+    const problem = within(`${path}.${index}`, check(item, index));
+    if (problem) return problem;
+  }
+  return null;
+}
+
+const broken = (field: string, value: number | null | undefined, rule: NumberRule): Problem | null =>
+  value === null || value === undefined || rule.allows(value) ? null : badField(field, rule.message);
+
+const repeated = <Value>(
+  path: string,
+  values: readonly Value[],
+  message: (value: Value) => string,
+): Problem | null =>
+  firstProblem(path, values, (value, index) =>
+    values.indexOf(value) < index ? badField('', message(value)) : null,
+  );
+
+export const strokesProblem = (strokes: Strokes): Problem | null => broken('', strokes, RULES.strokes);
+
+export function holeProblem(layout: Layout, field: string, hole: number | undefined): Problem | null {
+  if (hole === undefined || hasHole(layout, hole)) return null;
+  const numbers = holeNumbers(layout);
+  return badField(field, `This round has holes ${numbers[0]} to ${numbers[numbers.length - 1]}`);
+}
+
+export const perHoleProblem = (layout: Layout, field: string, values: readonly unknown[]): Problem | null =>
+  values.length === layout.holes ? null : badField(field, `Give ${layout.holes} values, one for each hole`);
+
+export const courseProblem = (course: Course): Problem | null =>
+  perHoleProblem(course, 'par', course.par) ??
+  perHoleProblem(course, 'strokeIndex', course.strokeIndex) ??
+  firstProblem('par', course.par, (par) => broken('', par, RULES.par)) ??
+  firstProblem('strokeIndex', course.strokeIndex, (index) => broken('', index, RULES.strokeIndex)) ??
+  repeated('strokeIndex', course.strokeIndex, (index) => `Index ${index} is on two holes`);
+
+export function playerProblem(layout: Layout, player: Player): Problem | null {
+  const { fromHole, leftAfter } = player;
+  const leavesFirst =
+    fromHole !== undefined &&
+    leftAfter !== undefined &&
+    positionOf(layout, leftAfter) < positionOf(layout, fromHole);
+  return (
+    broken('handicap', player.handicap, RULES.handicap) ??
+    broken('foursome', player.foursome, RULES.foursome) ??
+    holeProblem(layout, 'fromHole', fromHole) ??
+    holeProblem(layout, 'leftAfter', leftAfter) ??
+    (leavesFirst ? badField('leftAfter', 'A player cannot leave before their first hole') : null)
+  );
+}
+
+/** The line-up is checked apart, since it may be wrong until the round starts. */
+export function gameProblem(players: readonly Player[], game: Game): Problem | null {
+  const stranger = (playerId: string): Problem | null =>
+    players.some((player) => player.playerId === playerId)
+      ? null
+      : badField('', 'That player is not in the round');
+  const outsider = (playerId: string): Problem | null =>
+    game.playerIds.includes(playerId) ? null : badField('', 'That player is on a side but not in the game');
+  return (
+    broken('stake', game.stake, RULES.stake) ??
+    broken('options.pressAt', game.options.pressAt, RULES.pressAt) ??
+    firstProblem('playerIds', game.playerIds, stranger) ??
+    repeated('playerIds', game.playerIds, () => 'That player is in the game twice') ??
+    firstProblem('sides', game.sides ?? [], (side) => side.map(outsider).find(Boolean) ?? null)
+  );
+}
+
+export const TOO_MANY_PLAYERS: Problem = {
+  key: 'round.full',
+  message: `A round holds at most ${LIMITS.players} players`,
+};
+
+export const TOO_MANY_GAMES: Problem = {
+  key: 'round.tooManyGames',
+  message: `A round holds at most ${LIMITS.games} games`,
+};
+
+export function setupProblem(setup: Course & { players: Player[]; games: Game[] }): Problem | null {
+  const { players, games } = setup;
+  const playerIds = players.map((player) => player.playerId);
+  const gameIds = games.map((game) => game.id);
+  return (
+    within('players', players.length > LIMITS.players ? TOO_MANY_PLAYERS : null) ??
+    within('games', games.length > LIMITS.games ? TOO_MANY_GAMES : null) ??
+    courseProblem(setup) ??
+    repeated('players', playerIds, (id) => `Two players have the playerId "${id}"`) ??
+    firstProblem('players', players, (player) => playerProblem(setup, player)) ??
+    repeated('games', gameIds, (id) => `Two games have the id "${id}"`) ??
+    firstProblem('games', games, (game) => gameProblem(players, game))
+  );
+}

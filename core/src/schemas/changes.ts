@@ -1,0 +1,59 @@
+// The shape of each change that a phone may send. The server's own edits are not among them.
+import { z } from 'zod';
+import type { PlayerChange } from '../round/changes';
+import { parseName } from '../round/fields';
+import { epochMs, localId, typed, uuid } from './fields';
+import { courseSchema, cubeActionSchema, gameSchema, seatDraftSchema, setupSchema } from './round';
+
+const meta = z.object({ changeId: uuid, editedAt: epochMs, seenRevision: z.int().min(0).optional() });
+
+/** One entry of `PUT /rounds/:id/scores`. */
+export const scoreSchema = meta.extend({
+  playerId: localId,
+  hole: z.number(),
+  strokes: z.number().nullable(),
+  baseChangeId: uuid
+    .nullable()
+    .transform((id) => id ?? undefined)
+    .optional(),
+});
+
+const playerId = localId;
+const gameId = localId;
+const clearable = z.number().nullable().optional();
+
+export const changeSchema = z.discriminatedUnion('type', [
+  scoreSchema.extend({ type: z.literal('score.set') }),
+  meta.extend({ type: z.literal('round.create'), roundId: uuid, setup: setupSchema }),
+  meta.extend({ type: z.literal('round.start') }),
+  meta.extend({ type: z.literal('course.edit'), course: courseSchema.partial() }),
+  meta.extend({ type: z.literal('joining.set'), open: z.boolean() }),
+  meta.extend({ type: z.literal('player.add'), seat: seatDraftSchema }),
+  meta.extend({
+    type: z.literal('player.edit'),
+    playerId,
+    name: typed(parseName).optional(),
+    foursome: z.number().optional(),
+    handicap: clearable,
+    fromHole: clearable,
+    leftAfter: clearable,
+  }),
+  meta.extend({ type: z.literal('player.swap'), playerId, withPlayerId: playerId }),
+  meta.extend({ type: z.literal('player.remove'), playerId }),
+  meta.extend({ type: z.literal('player.merge'), duplicateId: playerId, playerId }),
+  meta.extend({ type: z.literal('seat.free'), playerId }),
+  meta.extend({ type: z.literal('card.takeOver'), foursome: z.number() }),
+  meta.extend({ type: z.literal('game.put'), game: gameSchema }),
+  meta.extend({ type: z.literal('game.remove'), gameId }),
+  meta.extend({ type: z.literal('press.add'), gameId, startHole: z.number(), initiatedBy: playerId }),
+  meta.extend({ type: z.literal('press.withdraw'), gameId, startHole: z.number() }),
+  meta.extend({
+    type: z.literal('cube.call'),
+    gameId,
+    hole: z.number(),
+    place: z.int().min(0),
+    action: cubeActionSchema,
+    byPlayer: playerId,
+  }),
+  meta.extend({ type: z.literal('cube.undo'), targetChangeId: uuid }),
+]) satisfies z.ZodType<PlayerChange>;

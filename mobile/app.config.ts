@@ -14,6 +14,7 @@ const config: ExpoConfig = {
   slug: 'carryover',
   scheme: 'carryover',
   version: '1.0.0',
+  icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: PAGE_COLOR,
@@ -24,6 +25,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: PAGE_COLOR,
+    },
     blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.WRITE_CONTACTS'],
     intentFilters: linkHosts.map((host) => ({
       action: 'VIEW',
@@ -32,7 +38,7 @@ const config: ExpoConfig = {
       data: ['/join/', '/invite/'].map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
     })),
   },
-  web: { output: 'single', bundler: 'metro' },
+  web: { output: 'single', bundler: 'metro', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
     [
@@ -56,7 +62,8 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-localization',
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/notification-icon.png' }],
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: PAGE_COLOR }],
   ],
 };
 

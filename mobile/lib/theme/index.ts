@@ -2,7 +2,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform, StyleSheet } from 'react-native';
 import { createSignal, useSignal } from '@/lib/signal';
-import { PALETTES, type Colors, type ThemeName } from './tokens';
+import { onSavedElsewhere } from './onSavedElsewhere';
+import { PALETTES, THEME_KEY, type Colors, type ThemeName } from './tokens';
 
 export { COLUMN_WIDTH, PRESS, radius, space, TAP_SIZE, type Colors, type ThemeName } from './tokens';
 
@@ -11,8 +12,6 @@ export const SERIF = Platform.select({
   web: '"Times New Roman", "Liberation Serif", serif',
   default: 'serif',
 });
-
-const STORAGE_KEY = 'carryover.theme';
 
 const themeName = createSignal<ThemeName>('dark');
 
@@ -23,15 +22,17 @@ export const useColors = (): Colors => PALETTES[useThemeName()];
 // Storage that is full or switched off costs only the memory of the choice.
 export function setTheme(name: ThemeName): void {
   themeName.set(name);
-  AsyncStorage.setItem(STORAGE_KEY, name).catch(() => undefined);
+  AsyncStorage.setItem(THEME_KEY, name).catch(() => undefined);
 }
 
 export const toggleTheme = (): void => setTheme(themeName.get() === 'dark' ? 'light' : 'dark');
 
 export async function restoreTheme(): Promise<void> {
-  const saved = await AsyncStorage.getItem(STORAGE_KEY).catch(() => null);
-  if (saved === 'light') themeName.set(saved);
+  const saved = await AsyncStorage.getItem(THEME_KEY).catch(() => null);
+  if (saved === 'light' || saved === 'dark') themeName.set(saved);
 }
+
+onSavedElsewhere(THEME_KEY, restoreTheme);
 
 /** Makes a hook that gives the current theme's styles. Each theme's sheet is built once. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

@@ -2,6 +2,9 @@
 
 export type ThemeName = 'dark' | 'light';
 
+/** Where the player's choice is saved. */
+export const THEME_KEY = 'carryover.theme';
+
 const dark = {
   page: '#000000',
   bar: '#050507',
@@ -11,7 +14,7 @@ const dark = {
   outline: '#66635a',
   text: '#ebe9df',
   secondary: '#9a978a',
-  faint: '#85827a',
+  faint: '#8c897f',
   accent: '#d4a93f',
   onAccent: '#000000',
   /** The accent over a card, mixed beforehand so that its contrast is the same on any ground. */

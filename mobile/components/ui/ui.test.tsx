@@ -1,0 +1,61 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Alert } from 'react-native';
+import { setTheme } from '@/lib/theme';
+import { PALETTES } from '@/lib/theme/tokens';
+import { toast } from '@/lib/toast';
+import { Button } from './Button';
+import { confirm } from './confirm';
+import { Field } from './Field';
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+
+test('a button is named without its arrow, and ignores presses while busy', () => {
+  const onPress = jest.fn();
+  render(<Button title="Start →" onPress={onPress} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Start' }));
+  screen.rerender(<Button title="Start →" onPress={onPress} busy />);
+  fireEvent.press(screen.getByRole('button', { name: 'Start' }));
+  expect(onPress.mock.calls).toEqual([[]]);
+});
+
+test('a field shows its error, and its return key walks on', () => {
+  const onNext = jest.fn();
+  render(<Field label="Course" error="Enter a course" onNext={onNext} />);
+  fireEvent(screen.getByLabelText('Course'), 'submitEditing');
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter a course');
+  expect(onNext).toHaveBeenCalledTimes(1);
+});
+
+test('text follows the theme, and the choice is saved', async () => {
+  render(<Text>Hole 7</Text>);
+  expect(screen.getByText('Hole 7')).toHaveStyle({ color: PALETTES.dark.text });
+  act(() => setTheme('light'));
+  expect(screen.getByText('Hole 7')).toHaveStyle({ color: PALETTES.light.text });
+  expect(await AsyncStorage.getItem('carryover.theme')).toBe('light');
+});
+
+test('a toast raised outside React is shown once, and goes when its action is taken', () => {
+  const onPress = jest.fn();
+  render(<ToastHost />);
+  act(() => {
+    toast('Skins removed');
+    toast('Skins removed', { action: { title: 'Undo', onPress } });
+  });
+  expect(screen.getAllByText('Skins removed')).toHaveLength(1);
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Skins removed')).toBeNull();
+});
+
+test.each([
+  ['Discard', true],
+  ['Cancel', false],
+])('answering %s to a question gives %s', async (text, expected) => {
+  jest
+    .spyOn(Alert, 'alert')
+    .mockImplementation((_title, _message, buttons) =>
+      buttons.find((button) => button.text === text).onPress(),
+    );
+  expect(await confirm({ title: 'Discard this round?', confirmTitle: 'Discard' })).toBe(expected);
+});

@@ -1,0 +1,68 @@
+CREATE TABLE "sessions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text,
+	"guest_id" text,
+	"round_id" text,
+	"created_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"phone_hash" text,
+	"email" text,
+	"password_hash" text,
+	"home_club" text DEFAULT '' NOT NULL,
+	"handicap" double precision,
+	"status" text NOT NULL,
+	"created_by" text,
+	"push_token" text,
+	"created_at" bigint NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "round_changes" (
+	"round_id" text NOT NULL,
+	"change_id" text NOT NULL,
+	"status" text NOT NULL,
+	"revision" integer NOT NULL,
+	"error" json,
+	"event" json,
+	CONSTRAINT "round_changes_round_id_change_id_pk" PRIMARY KEY("round_id","change_id")
+);
+--> statement-breakpoint
+CREATE TABLE "round_users" (
+	"round_id" text NOT NULL,
+	"user_id" text NOT NULL,
+	"is_member" boolean NOT NULL,
+	"created_at" bigint NOT NULL,
+	"finished_at" bigint,
+	CONSTRAINT "round_users_round_id_user_id_pk" PRIMARY KEY("round_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rounds" (
+	"id" text PRIMARY KEY NOT NULL,
+	"revision" integer NOT NULL,
+	"status" text NOT NULL,
+	"join_code" text,
+	"snapshot" json,
+	"snapshot_revision" integer NOT NULL,
+	"created_at" bigint NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "round_users" ADD CONSTRAINT "round_users_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_round_id_index" ON "sessions" USING btree ("round_id");--> statement-breakpoint
+CREATE INDEX "round_changes_events" ON "round_changes" USING btree ("round_id","revision") WHERE event is not null;--> statement-breakpoint
+CREATE INDEX "round_users_user_id_finished_at_round_id_index" ON "round_users" USING btree ("user_id","finished_at","round_id");--> statement-breakpoint
+CREATE INDEX "round_users_user_id_created_at_index" ON "round_users" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "rounds_open_code" ON "rounds" USING btree ("join_code") WHERE status in ('setup', 'live');--> statement-breakpoint
+CREATE INDEX "rounds_join_code_created_at_index" ON "rounds" USING btree ("join_code","created_at");

@@ -1,0 +1,21 @@
+// The default command: serve until told to stop.
+import { startServer } from '../start';
+
+export async function serve(): Promise<void> {
+  const { port, services, close } = await startServer(process.env);
+  const { config, log } = services;
+  console.log(
+    [
+      'Carryover is running.',
+      `  On this computer: http://localhost:${port}`,
+      `  ${process.env.PUBLIC_URL ? 'Public address' : 'On a phone on the same Wi-Fi'}: ${config.publicUrl}`,
+      `  Data: ${config.databaseUrl ? 'PostgreSQL' : config.dataDir}`,
+    ].join('\n'),
+  );
+
+  process.on('unhandledRejection', (err) => log.error({ err }, 'A background task failed'));
+  // Not `once`: Ctrl-C reaches us twice under npm, and the second must not cut the drain short.
+  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  await close();
+  process.exit(0);
+}

@@ -1,0 +1,34 @@
+// Response headers that keep browsers safe, and that still work over plain HTTP on a home network.
+import cors from 'cors';
+import type { RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { Config } from '../config';
+
+export function securityHeaders({ publicUrl }: Config): RequestHandler {
+  const isHttps = publicUrl.startsWith('https:');
+  return helmet({
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        // Older Safari does not count a socket to the page's own host as 'self'.
+        connectSrc: ["'self'", 'data:', 'blob:', new URL(publicUrl).origin.replace(/^http/, 'ws')],
+        workerSrc: ["'self'", 'blob:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'self'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    // Over plain HTTP, browsers ignore these three and complain of two.
+    strictTransportSecurity: isHttps && { includeSubDomains: false },
+    crossOriginOpenerPolicy: isHttps,
+    originAgentCluster: isHttps,
+  });
+}
+
+/** Any origin may call the API, as `expo start --web` does: no cookie is used, so a page has only its own token. */
+export const crossOrigin: RequestHandler = cors({ maxAge: 7200, exposedHeaders: ['Retry-After'] });

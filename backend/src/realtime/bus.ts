@@ -1,0 +1,33 @@
+// News that every server must hear, this one first. Send it only after the commit that it tells of.
+import { EventEmitter } from 'node:events';
+import type { Notice } from '@carryover/core/protocol/socket';
+
+export type News =
+  | { kind: 'round'; roundId: string; revision: number }
+  | { kind: 'notice'; userId: string; notice: Notice }
+  | { kind: 'sessionEnded'; sessionId: string };
+
+interface BusEvents {
+  /** From any server. */
+  news: [News];
+  /** From this server, for the others. */
+  outgoing: [News];
+  /** News from the others may have been lost. */
+  gap: [];
+}
+
+export class Bus extends EventEmitter<BusEvents> {
+  /** Reaches every socket that the user has open. */
+  notify(userId: string, notice: Notice): void {
+    this.publish({ kind: 'notice', userId, notice });
+  }
+
+  closeSessions(sessionIds: string[]): void {
+    for (const sessionId of sessionIds) this.publish({ kind: 'sessionEnded', sessionId });
+  }
+
+  private publish(news: News): void {
+    this.emit('news', news);
+    this.emit('outgoing', news);
+  }
+}

@@ -1,0 +1,6 @@
+// Unguessable tokens, and the hashes under which they are stored.
+import { hash, randomBytes } from 'node:crypto';
+
+export const newToken = (): string => randomBytes(32).toString('base64url');
+
+export const hashOf = (secret: string): string => hash('sha256', secret, 'base64url');

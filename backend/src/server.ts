@@ -1,0 +1,31 @@
+// The package's one command. With no arguments it serves.
+import { serve } from './cli/serve';
+import { isOutage } from './db/database';
+import { OperatorError, rootCause } from './errors';
+
+interface Command {
+  operands: string[];
+  summary: string;
+  run(...operands: string[]): Promise<void>;
+}
+
+const COMMANDS: Record<string, Command> = {
+  serve: { operands: [], summary: 'Serve the API and the web app (the default)', run: serve },
+};
+
+const usage = (): string =>
+  Object.entries(COMMANDS)
+    .map(([name, { operands, summary }]) => `  ${[name, ...operands].join(' ').padEnd(24)}${summary}`)
+    .join('\n');
+
+const [name = 'serve', ...operands] = process.argv.slice(2);
+try {
+  if (name === '--help') console.log(`Commands:\n${usage()}`);
+  else if (COMMANDS[name]?.operands?.length === operands.length) await COMMANDS[name].run(...operands);
+  else throw new OperatorError(`Use one of these commands:\n${usage()}`);
+} catch (error) {
+  if (error instanceof OperatorError) console.error(error.message);
+  else if (isOutage(error)) console.error(`Cannot reach the database at DATABASE_URL. ${rootCause(error)}`);
+  else console.error(rootCause(error));
+  process.exit(1);
+}

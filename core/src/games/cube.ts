@@ -1,9 +1,23 @@
 // The Cube: each hole is its own bet, which the sides take turns to double.
+import { formatMoney } from '../money/format';
 import type { CubeEvent, Game } from '../round/card';
-import { isInOn } from '../round/holes';
 import type { GameCard } from './gameCard';
+import { sidesHoleResult, sidesResult } from './matchWords';
 import type { GameRules } from './rules';
-import { holeOutcomes, paySide, pickedSides, sideOf, sideStake, type Side, type Sides } from './sides';
+import {
+  bothSidesIn,
+  holeOutcomes,
+  otherSide,
+  paySide,
+  pickedSides,
+  sideAhead,
+  sideAt,
+  sideOf,
+  sideStake,
+  type Side,
+  type Sides,
+} from './sides';
+import { doing, teamName } from './voice';
 
 const BET = 'holes';
 const CAP = 16;
@@ -52,9 +66,6 @@ export const cubeCallProblem = (
 ): string | null =>
   problemWith(cubeState(game, earlierCallsOnThatHole), call.action, sideOf(game, call.byPlayer));
 
-const bothSidesIn = ({ card, players }: GameCard, sides: Sides, hole: number): boolean =>
-  sides.every((side) => side.some((place) => isInOn(card, players[place], hole)));
-
 interface CubeHole extends CubeState {
   winner: Side | null;
 }
@@ -63,16 +74,20 @@ function cubeHoles(gameCard: GameCard, sides: Sides): CubeHole[] {
   const { card, game, holes } = gameCard;
   const calls = card.cubeEvents.filter(({ gameId }) => gameId === game.id);
   return holeOutcomes(gameCard, sides).map((outcome, position) => {
-    const hole = holes[position];
     const { value, doubler, phase } = cubeState(
       game,
-      calls.filter((call) => call.hole === hole),
+      calls.filter(({ hole }) => hole === holes[position]),
     );
-    const conceded = phase === 'declined' && bothSidesIn(gameCard, sides, hole);
-    const onScores = outcome ? (outcome > 0 ? 0 : 1) : null;
+    const conceded = phase === 'declined' && bothSidesIn(gameCard, sides, position);
+    const onScores = outcome ? sideAhead(outcome) : null;
     return { value, doubler, phase, winner: conceded ? doubler : onScores };
   });
 }
+
+const wasConceded = (hole: CubeHole): hole is CubeHole & { winner: Side } =>
+  hole.phase === 'declined' && hole.winner !== null;
+
+const worth = ({ game }: GameCard, { value }: CubeHole): string => formatMoney(value * game.stake);
 
 export const cube: GameRules = {
   title: 'Cube',
@@ -89,4 +104,36 @@ export const cube: GameRules = {
         paySide(pay, BET, gameCard.holes[position], sides, winner, value * gameCard.game.stake);
     });
   },
+  explain(gameCard, place, voice) {
+    const sides = pickedSides(gameCard.game);
+    const own = sideAt(sides, place);
+    const played = cubeHoles(gameCard, sides);
+    const holes = played.map((hole, position) => {
+      const result = wasConceded(hole)
+        ? `${teamName(gameCard, voice, sides[otherSide(hole.winner)], 'You')} declined`
+        : sidesHoleResult(gameCard, sides, own, position);
+      return result === null ? null : { result, standing: `${hole.value}×` };
+    });
+    const wonBy = (side: Side): number => played.filter(({ winner }) => winner === side).length;
+    const status = `Won ${wonBy(own)}, lost ${wonBy(otherSide(own))}`;
+    return [{ bet: BET, title: 'Cube', status, standingLabel: 'Cube', first: 0, holes }];
+  },
+  riding(gameCard, position, voice) {
+    const sides = pickedSides(gameCard.game);
+    if (!bothSidesIn(gameCard, sides, position)) return [];
+    const hole = cubeHoles(gameCard, sides)[position];
+    const value = `Cube ${worth(gameCard, hole)}${hole.value > 1 ? ` (${hole.value}×)` : ''}`;
+    if (hole.doubler === null || hole.phase === 'open') return [value];
+    const doubler = teamName(gameCard, voice, sides[hole.doubler], 'you');
+    return [
+      hole.phase === 'offered' ? `${value}, double offered by ${doubler}` : `${value} conceded to ${doubler}`,
+    ];
+  },
+  result(gameCard, position, voice) {
+    const sides = pickedSides(gameCard.game);
+    const hole = cubeHoles(gameCard, sides)[position];
+    if (hole.winner === null) return sidesResult(gameCard, sides, position, voice);
+    return `${doing(gameCard, voice, sides[hole.winner], 'take', 'you')} the ${worth(gameCard, hole)} Cube`;
+  },
+  sidesOn: ({ game }) => pickedSides(game),
 };

@@ -1,6 +1,6 @@
 // The card as one game sees it: only its players, after its strokes, in playing order.
 import type { Card, Game, Player } from '../round/card';
-import { playingOrder, positionOf, slotOf } from '../round/holes';
+import { isInOn, playingOrder, positionOf, slotOf, strokesOn } from '../round/holes';
 import { playingHandicaps, strokesAtIndex } from './handicap';
 
 /** The score of a player who is not in on a hole. It is worse than any real one, so it wins nothing. */
@@ -43,3 +43,14 @@ export function countIn(scores: readonly number[]): number {
   for (let place = 0; place < scores.length; place++) if (scores[place] !== OUT) count++;
   return count;
 }
+
+/** The position of the last hole on which any of the game's players has a score, or −1. */
+export const lastScored = ({ card, players, holes }: GameCard): number =>
+  holes.findLastIndex((hole) => players.some((player) => hasScored(card, player, hole)));
+
+/** A score outside a player's span is ignored. */
+export const hasScored = (card: Card, player: Player, hole: number): boolean =>
+  strokesOn(card, player.playerId, hole) !== null && isInOn(card, player, hole);
+
+export const isInAt = ({ card, players, holes }: GameCard, place: number, position: number): boolean =>
+  isInOn(card, players[place], holes[position]);

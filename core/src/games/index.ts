@@ -4,6 +4,7 @@ import { cube } from './cube';
 import { readGameCard, type GameCard } from './gameCard';
 import { nassau } from './nassau';
 import type { GameRules } from './rules';
+import { sideOf } from './sides';
 import { sixes } from './sixes';
 import { skins } from './skins';
 import { ninepoint, sixpoint } from './splitPoints';
@@ -67,3 +68,10 @@ export function gameCardOf(card: Card, game: Game): GameCard | null {
 
 export const gameCardsOf = (card: Card, games: readonly Game[] = card.games): GameCard[] =>
   games.flatMap((game) => gameCardOf(card, game) ?? []);
+
+/** True if money can pass between two players in a game: both are in it, and not as fixed partners. */
+export const areOpponents = (game: Game, one: string, other: string): boolean =>
+  one !== other &&
+  game.playerIds.includes(one) &&
+  game.playerIds.includes(other) &&
+  !(GAMES[game.type].hasSides && sideOf(game, one) === sideOf(game, other));

@@ -1,9 +1,12 @@
 // Nassau: front, back and overall matches, and the presses on them.
+import type { Game } from '../round/card';
 import { hasHole, positionOf, type Layout } from '../round/holes';
-import type { GameCard } from './gameCard';
+import { lastScored, type GameCard } from './gameCard';
 import { payMatch, type Match } from './match';
-import type { GameRules } from './rules';
+import { matchLine, matchStory, sidesResult } from './matchWords';
+import type { BetStory, GameRules } from './rules';
 import { holeOutcomes, pickedSides, sideStake } from './sides';
+import { nameOf, type Voice } from './voice';
 
 export type Segment = 'front' | 'back' | 'overall';
 
@@ -19,6 +22,8 @@ export interface NassauBet extends Match {
 /** Presses run to the end of a nine, so they can start on any hole but a nine's first. */
 export const canStartPress = (layout: Layout, startHole: number): boolean =>
   hasHole(layout, startHole) && positionOf(layout, startHole) % 9 !== 0;
+
+const pressAtOf = (game: Game): number => game.options.pressAt ?? DEFAULT_PRESS_AT;
 
 /** The position of the hole on which a side first goes `down` holes down. */
 function firstDownAt({ first, last, outcomes }: Match, down: number): number | undefined {
@@ -43,9 +48,7 @@ function withPresses({ card, game, holes }: GameCard, opening: NassauBet): Nassa
     const bet =
       first === opening.first ? opening : { ...opening, bet: `press-${holes[first]}`, first, initiatedBy };
     bets.push(bet);
-    const downAt = game.options.autoPress
-      ? firstDownAt(bet, game.options.pressAt ?? DEFAULT_PRESS_AT)
-      : undefined;
+    const downAt = game.options.autoPress ? firstDownAt(bet, pressAtOf(game)) : undefined;
     if (downAt !== undefined && !pressedBy.has(holes[downAt + 1]))
       pressedBy.set(holes[downAt + 1], AUTOMATIC);
   }
@@ -70,6 +73,22 @@ export function nassauBets(gameCard: GameCard): NassauBet[] {
   return [...nine(0), ...nine(9), opening('overall', 0, 17)];
 }
 
+const SEGMENT_TITLES: Record<Segment, string> = { front: 'Front', back: 'Back', overall: 'Overall' };
+
+function betStory(gameCard: GameCard, bet: NassauBet, place: number, voice: Voice): BetStory {
+  const story = matchStory(gameCard, bet, place, voice);
+  if (bet.initiatedBy === undefined) return { ...story, title: SEGMENT_TITLES[bet.segment] };
+  const origin =
+    bet.initiatedBy === AUTOMATIC
+      ? `Automatic at ${pressAtOf(gameCard.game)} down`
+      : `${nameOf(voice, bet.initiatedBy, 'You')} pressed`;
+  return {
+    ...story,
+    title: `Press from hole ${gameCard.holes[bet.first]}`,
+    status: `${origin} · ${story.status}`,
+  };
+}
+
 export const nassau: GameRules = {
   title: 'Nassau',
   blurb: 'Match play: front, back and overall, with presses',
@@ -81,4 +100,22 @@ export const nassau: GameRules = {
   play(gameCard, pay) {
     for (const bet of nassauBets(gameCard)) payMatch(gameCard, bet, pay);
   },
+  explain(gameCard, place, voice) {
+    const next = lastScored(gameCard) + 1;
+    return nassauBets(gameCard)
+      .filter(({ first, initiatedBy }) => first <= next || initiatedBy !== undefined)
+      .map((bet) => betStory(gameCard, bet, place, voice));
+  },
+  riding: (gameCard, position, voice) =>
+    nassauBets(gameCard)
+      .filter(({ first, last }) => first <= position && position <= last)
+      .map((bet) => {
+        const name =
+          bet.initiatedBy === undefined
+            ? SEGMENT_TITLES[bet.segment]
+            : `Press from ${gameCard.holes[bet.first]}`;
+        return `${name}: ${matchLine(gameCard, bet, position, voice)}`;
+      }),
+  result: (gameCard, position, voice) => sidesResult(gameCard, pickedSides(gameCard.game), position, voice),
+  sidesOn: ({ game }) => pickedSides(game),
 };

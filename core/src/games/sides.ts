@@ -1,7 +1,7 @@
 // Two sides playing best ball: who wins a hole, and who pays whom.
 import { formatMoney } from '../money/format';
 import type { Game } from '../round/card';
-import { OUT, type GameCard } from './gameCard';
+import { isInAt, OUT, type GameCard } from './gameCard';
 import type { Pay } from './rules';
 
 export type Side = 0 | 1;
@@ -23,6 +23,14 @@ export function sideOf(game: Game, playerId: string): Side | undefined {
 export function pickedSides({ sides = [[], []], playerIds }: Game): Sides {
   return [sides[0].map((id) => playerIds.indexOf(id)), sides[1].map((id) => playerIds.indexOf(id))];
 }
+
+export const sideAt = (sides: Sides, place: number): Side => (sides[1].includes(place) ? 1 : 0);
+
+/** The side that an outcome or a lead favours. */
+export const sideAhead = (lead: number): Side => (lead > 0 ? 0 : 1);
+
+export const bothSidesIn = (gameCard: GameCard, sides: Sides, position: number): boolean =>
+  sides.every((side) => side.some((place) => isInAt(gameCard, place, position)));
 
 export function bestBall(scores: readonly number[], places: readonly number[]): number {
   let best = OUT;

@@ -1,7 +1,9 @@
 // Skins: the one lowest score on a hole takes a stake from everyone else.
 import { formatMoney } from '../money/format';
+import { countOf } from '../money/countOf';
 import { countIn, OUT, type GameCard } from './gameCard';
-import type { GameRules } from './rules';
+import type { GameRules, HoleStory } from './rules';
+import { doing, nameAt, type Voice } from './voice';
 
 const BET = 'skins';
 
@@ -31,6 +33,32 @@ function skinsHoles(gameCard: GameCard): SkinsHole[] {
   });
 }
 
+function holeStory(
+  gameCard: GameCard,
+  { skins, scores, winner }: SkinsHole,
+  place: number,
+  voice: Voice,
+): HoleStory | null {
+  if (scores === null) return null;
+  const lowest = Math.min(...scores);
+  const standing = String(skins);
+  if (scores[place] === OUT) return { result: 'Not playing', standing };
+  if (winner === place) return { result: `Won with a ${lowest}`, standing };
+  if (winner !== null)
+    return { result: `${nameAt(gameCard, voice, winner, 'You')} won ${lowest}–${scores[place]}`, standing };
+  return { result: `Tied at ${lowest}${gameCard.game.options.carryover ? ', carries' : ''}`, standing };
+}
+
+function status(gameCard: GameCard, played: SkinsHole[], place: number, voice: Voice): string {
+  const won = played.reduce((sum, { skins, winner }) => (winner === place ? sum + skins : sum), 0);
+  const tally = won === 0 ? 'No skins won' : `${countOf(won, 'skin')} won`;
+  const latest = played.findLastIndex(({ scores }) => scores !== null);
+  if (latest < 0 || played[latest].winner !== null || !gameCard.game.options.carryover) return tally;
+  const next = voice.finished ? undefined : gameCard.holes[latest + 1];
+  const carried = played[latest].skins;
+  return `${tally} · ${next === undefined ? `${carried} still carried, so void` : `${carried} carried to hole ${next}`}`;
+}
+
 export const skins: GameRules = {
   title: 'Skins',
   blurb: 'Win a hole outright and everyone pays you',
@@ -52,5 +80,28 @@ export const skins: GameRules = {
         pay(BET, gameCard.holes[position], place, winner, skins * gameCard.game.stake);
       }
     });
+  },
+  explain(gameCard, place, voice) {
+    const played = skinsHoles(gameCard);
+    const holes = played.map((hole) => holeStory(gameCard, hole, place, voice));
+    return [
+      {
+        bet: BET,
+        title: 'Skins',
+        status: status(gameCard, played, place, voice),
+        standingLabel: 'Skins',
+        first: 0,
+        holes,
+      },
+    ];
+  },
+  riding: (gameCard, position) => [`${countOf(skinsHoles(gameCard)[position].skins, 'skin')} riding`],
+  result(gameCard, position, voice) {
+    const { skins, scores, winner } = skinsHoles(gameCard)[position];
+    if (scores === null) return null;
+    if (winner !== null) return `${doing(gameCard, voice, [winner], 'win', 'you')} ${countOf(skins, 'skin')}`;
+    if (!gameCard.game.options.carryover) return 'no skin';
+    if (position === gameCard.holes.length - 1) return `${countOf(skins, 'skin')} void`;
+    return skins === 1 ? 'skin carries' : `${skins} skins carry`;
   },
 };

@@ -1,6 +1,7 @@
 // 6-Point and 9-Point: three players split a hole's points. They differ only in where the count starts.
 import { formatMoney } from '../money/format';
-import { OUT } from './gameCard';
+import { OUT, type GameCard } from './gameCard';
+import { pointsLine, pointsResult, pointsStory, type PointsTable } from './pointsWords';
 import type { GameRules } from './rules';
 
 const BET = 'points';
@@ -9,9 +10,14 @@ const BET = 'points';
 const aboveAverage = (scores: readonly number[]): number[] =>
   scores.map((own) => scores.reduce((sum, other) => sum + Math.sign(other - own), 0));
 
+const counts = (scores: number[] | null): scores is number[] => scores !== null && !scores.includes(OUT);
+
 function splitPoints(average: number): GameRules {
+  const title = `${average * 3}-Point`;
+  const pointsTable = ({ scores }: GameCard): PointsTable =>
+    scores.map((onHole) => (counts(onHole) ? aboveAverage(onHole).map((gap) => average + gap) : null));
   return {
-    title: `${average * 3}-Point`,
+    title,
     blurb: `Three players split each hole ${average + 2}, ${average}, ${average - 2}`,
     hasSides: false,
     spansFoursomes: false,
@@ -20,7 +26,7 @@ function splitPoints(average: number): GameRules {
     howItPays: ({ stake }) => `Each point above or below ${average} a hole is ${formatMoney(stake)}`,
     play({ game, holes, scores }, pay) {
       scores.forEach((onHole, position) => {
-        if (onHole === null || onHole.includes(OUT)) return;
+        if (!counts(onHole)) return;
         const gaps = aboveAverage(onHole);
         for (let from = 0; from < gaps.length; from++) {
           for (let to = 0; to < gaps.length; to++) {
@@ -31,6 +37,11 @@ function splitPoints(average: number): GameRules {
         }
       });
     },
+    explain: (gameCard, place, voice) => [pointsStory(gameCard, BET, pointsTable(gameCard), place, voice)],
+    riding: (gameCard, position, voice) => [
+      `${title}: ${pointsLine(gameCard, pointsTable(gameCard), position, voice)}`,
+    ],
+    result: (gameCard, position, voice) => pointsResult(gameCard, pointsTable(gameCard), position, voice),
   };
 }
 

@@ -1,12 +1,20 @@
 // Stableford: points against par, and every pair of players settles the gap between them.
 import { formatMoney } from '../money/format';
 import { parOf } from '../round/holes';
-import { OUT } from './gameCard';
+import { countIn, OUT, type GameCard } from './gameCard';
+import { pointsLine, pointsResult, pointsStory, type PointsTable } from './pointsWords';
 import type { GameRules } from './rules';
 
 const BET = 'points';
 
 const pointsFor = (score: number, par: number): number => Math.min(5, Math.max(0, 2 + par - score));
+
+const pointsTable = ({ card, holes, scores }: GameCard): PointsTable =>
+  scores.map((onHole, position) => {
+    if (onHole === null || countIn(onHole) < 2) return null;
+    const par = parOf(card, holes[position]);
+    return onHole.map((score) => (score === OUT ? null : pointsFor(score, par)));
+  });
 
 export const stableford: GameRules = {
   title: 'Stableford',
@@ -15,22 +23,27 @@ export const stableford: GameRules = {
   spansFoursomes: true,
   minPlayers: 2,
   maxPlayers: 16,
+  isAgainstPar: true,
   howItPays: ({ stake }) => `Each point ahead of another player is ${formatMoney(stake)} from them`,
-  play({ card, game, holes, scores }, pay) {
-    scores.forEach((onHole, position) => {
-      if (onHole === null) return;
-      const hole = holes[position];
-      const par = parOf(card, hole);
-      const points = onHole.map((score) => pointsFor(score, par));
+  play(gameCard, pay) {
+    const { stake } = gameCard.game;
+    pointsTable(gameCard).forEach((points, position) => {
+      if (points === null) return;
+      const hole = gameCard.holes[position];
       for (let one = 1; one < points.length; one++) {
-        if (onHole[one] === OUT) continue;
+        const own = points[one];
+        if (own === null) continue;
         for (let other = 0; other < one; other++) {
-          const gap = points[one] - points[other];
-          if (gap === 0 || onHole[other] === OUT) continue;
-          if (gap > 0) pay(BET, hole, other, one, gap * game.stake);
-          else pay(BET, hole, one, other, -gap * game.stake);
+          const gap = own - (points[other] ?? own);
+          if (gap > 0) pay(BET, hole, other, one, gap * stake);
+          else if (gap < 0) pay(BET, hole, one, other, -gap * stake);
         }
       }
     });
   },
+  explain: (gameCard, place, voice) => [pointsStory(gameCard, BET, pointsTable(gameCard), place, voice)],
+  riding: (gameCard, position, voice) => [
+    `Stableford: ${pointsLine(gameCard, pointsTable(gameCard), position, voice)}`,
+  ],
+  result: (gameCard, position, voice) => pointsResult(gameCard, pointsTable(gameCard), position, voice),
 };

@@ -1,8 +1,8 @@
 // Every cent that has moved in a round, and the totals of it. All money on any screen starts here.
 import { gameCardOf, gameCardsOf, GAMES } from '../games/index';
 import type { GameCard } from '../games/gameCard';
+import { supposing } from '../games/holePlay';
 import type { Card, Game, Strokes } from '../round/card';
-import { slotOf } from '../round/holes';
 
 export interface LedgerEntry {
   gameId: string;
@@ -62,18 +62,25 @@ export function netsOf(card: Card): Readonly<Nets> {
   return nets;
 }
 
-/** What an entry did to a player's money. */
-export const centsFor = (playerId: string, { from, to, cents }: LedgerEntry): number =>
-  to === playerId ? cents : from === playerId ? -cents : 0;
+/** What some entries did to a player's money. */
+export const totalFor = (playerId: string, entries: readonly LedgerEntry[]): number =>
+  entries.reduce(
+    (sum, { from, to, cents }) => sum + (to === playerId ? cents : from === playerId ? -cents : 0),
+    0,
+  );
 
 /** How a player's net would change if their score on a hole became `strokes`. Only their games are replayed. */
 export function whatIf(card: Card, playerId: string, hole: number, strokes: Strokes): number {
-  const row = [...card.scores[playerId]];
-  row[slotOf(card, hole)] = strokes;
-  const supposed = { ...card, scores: { ...card.scores, [playerId]: row } };
+  const supposed = supposing(card, playerId, hole, strokes);
   const net = card.games.reduce((sum, game) => {
     const place = game.playerIds.indexOf(playerId);
     return place < 0 ? sum : sum + netsByPlace(supposed, game)[place];
   }, 0);
   return net - netsOf(card)[playerId];
+}
+
+/** What one hole did to each player's money. */
+export function holeNets(card: Card, hole: number): Nets {
+  const entries = ledger(card).filter((entry) => entry.hole === hole);
+  return Object.fromEntries(card.players.map(({ playerId }) => [playerId, totalFor(playerId, entries)]));
 }

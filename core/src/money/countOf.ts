@@ -1,0 +1,2 @@
+/** "1 skin", "3 skins". */
+export const countOf = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;

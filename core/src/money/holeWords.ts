@@ -1,0 +1,62 @@
+// One hole in words for one foursome: what is riding on it, and how it went.
+import type { GameCard } from '../games/gameCard';
+import { gameCardsOf, GAMES } from '../games/index';
+import { lineup } from '../games/matchWords';
+import { pickedSides } from '../games/sides';
+import { voiceFor, type Voice } from '../games/voice';
+import type { Card } from '../round/card';
+import { positionOf } from '../round/holes';
+import { formatMoney } from './format';
+
+export interface GameLine {
+  gameId: string;
+  text: string;
+}
+
+/** The games that someone in the foursome plays, the reader's own first. */
+function gamesOf(card: Card, foursome: number, viewerId: string | null): GameCard[] {
+  const ids = card.players.filter((player) => player.foursome === foursome).map(({ playerId }) => playerId);
+  const games = card.games.filter(({ playerIds }) => playerIds.some((id) => ids.includes(id)));
+  const own = games.filter(({ playerIds }) => viewerId !== null && playerIds.includes(viewerId));
+  return gameCardsOf(card, [...own, ...games.filter((game) => !own.includes(game))]);
+}
+
+/** Tells a game from another of its kind. */
+function labelOf(gameCard: GameCard, voice: Voice): string {
+  const { game } = gameCard;
+  if (GAMES[game.type].hasSides) return lineup(gameCard, pickedSides(game), voice, 'You');
+  return `${formatMoney(game.stake)} ${game.net ? 'net' : 'gross'}`;
+}
+
+function linesOf(
+  card: Card,
+  foursome: number,
+  viewerId: string | null,
+  phrasesOf: (gameCard: GameCard, voice: Voice) => string[],
+): GameLine[] {
+  const voice = voiceFor(card, viewerId);
+  const gameCards = gamesOf(card, foursome, viewerId);
+  return gameCards.flatMap((gameCard) => {
+    const { id: gameId, type } = gameCard.game;
+    const hasTwin = gameCards.some(({ game }) => game.type === type && game.id !== gameId);
+    return phrasesOf(gameCard, voice).map((phrase, index) => ({
+      gameId,
+      text: hasTwin && index === 0 ? `${labelOf(gameCard, voice)} — ${phrase}` : phrase,
+    }));
+  });
+}
+
+/** "3 skins riding", "Front: you 2 up", "Cube $20 (2×)". */
+export const ridingOn = (card: Card, foursome: number, hole: number, viewerId: string | null): GameLine[] =>
+  linesOf(card, foursome, viewerId, (gameCard, voice) =>
+    GAMES[gameCard.game.type].riding(gameCard, positionOf(card, hole), voice),
+  );
+
+/** Phrases to follow "Hole 6: ", such as "halved" and "skin carries". Each is said once. */
+export function holeResults(card: Card, foursome: number, hole: number, viewerId: string | null): GameLine[] {
+  const lines = linesOf(card, foursome, viewerId, (gameCard, voice) => {
+    const result = GAMES[gameCard.game.type].result(gameCard, positionOf(card, hole), voice);
+    return result === null ? [] : [result];
+  });
+  return lines.filter((line, index) => lines.findIndex(({ text }) => text === line.text) === index);
+}

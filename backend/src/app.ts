@@ -6,6 +6,7 @@ import { crossOrigin, securityHeaders } from './middleware/headers';
 import { MAX_MESSAGE_BYTES, refuseNulInUrl } from './middleware/input';
 import { API_ROUTERS } from './routes';
 import type { Services } from './services';
+import { webApp } from './web';
 
 export function createApp(services: Services): Express {
   const app = express();
@@ -14,6 +15,7 @@ export function createApp(services: Services): Express {
   app.use(securityHeaders(services.config), crossOrigin, refuseNulInUrl, compression());
   app.use(express.json({ limit: MAX_MESSAGE_BYTES }));
   app.use(API_ROUTERS.map((routes) => routes(services)));
+  app.use(webApp(services));
   app.use(notFound, answerFailures(services.log));
   return app;
 }

@@ -22,6 +22,17 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" text PRIMARY KEY NOT NULL,
+	"invited_by" text NOT NULL,
+	"placeholder_id" text,
+	"round_id" text,
+	"player_id" text,
+	"channel" text NOT NULL,
+	"expires_at" bigint NOT NULL,
+	"claimed_at" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -58,9 +69,13 @@ CREATE TABLE "rounds" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_placeholder_id_users_id_fk" FOREIGN KEY ("placeholder_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "round_users" ADD CONSTRAINT "round_users_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_round_id_index" ON "sessions" USING btree ("round_id");--> statement-breakpoint
+CREATE INDEX "invites_invited_by_index" ON "invites" USING btree ("invited_by");--> statement-breakpoint
+CREATE INDEX "invites_placeholder_id_index" ON "invites" USING btree ("placeholder_id");--> statement-breakpoint
 CREATE INDEX "round_changes_events" ON "round_changes" USING btree ("round_id","revision") WHERE event is not null;--> statement-breakpoint
 CREATE INDEX "round_users_user_id_finished_at_round_id_index" ON "round_users" USING btree ("user_id","finished_at","round_id");--> statement-breakpoint
 CREATE INDEX "round_users_user_id_created_at_index" ON "round_users" USING btree ("user_id","created_at");--> statement-breakpoint

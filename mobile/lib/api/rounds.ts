@@ -1,0 +1,32 @@
+// Reading about rounds. A round itself is read and changed through lib/round.
+import type {
+  PresenceReply,
+  RecentsReply,
+  RoundListReply,
+  RoundReply,
+} from '@carryover/core/protocol/rounds';
+import { client } from '../sync/appClient';
+import { request } from './request';
+
+/** Queries under this key are fetched again whenever the user's list of rounds may have changed. */
+export const ROUNDS_KEY = ['rounds'] as const;
+
+export const roundsApi = {
+  list: (cursor?: string | null): Promise<RoundListReply> =>
+    request('GET', cursor ? `/rounds?cursor=${encodeURIComponent(cursor)}` : '/rounds'),
+
+  recents: (): Promise<RecentsReply> => request('GET', '/me/recents'),
+
+  presence: (roundId: string): Promise<PresenceReply> =>
+    request('GET', `/rounds/${roundId}/presence`, { roundId }),
+
+  async changeCode(roundId: string): Promise<void> {
+    const { round } = await request<RoundReply>('POST', `/rounds/${roundId}/code`, { roundId, body: {} });
+    client.rounds.acceptRound(round);
+  },
+
+  async decline(roundId: string): Promise<void> {
+    await request('POST', `/rounds/${roundId}/decline`, { body: {} });
+    client.rounds.forgetRound(roundId);
+  },
+};

@@ -1,0 +1,18 @@
+// Changing rounds, and hearing of others' changes, from any screen.
+import { client } from '../sync/appClient';
+
+export const {
+  submit,
+  createRound,
+  acceptJoin,
+  peekRound,
+  refreshRound,
+  finishRound,
+  discardRound,
+  dismissRefused,
+} = client.rounds;
+
+export const onNotice = client.news.notice.on;
+export const onRoundEvent = client.news.roundEvent.on;
+export const onConflict = client.news.conflict.on;
+export const onReconnect = client.news.reconnected.on;

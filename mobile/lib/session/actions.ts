@@ -1,0 +1,8 @@
+// What screens do to the session.
+import { client } from '../sync/appClient';
+import { passFor } from './session';
+
+export const { signIn, signOut, setProfile } = client.sessions;
+
+export const hasGuestPass = (roundId: string): boolean =>
+  passFor(client.sessions.current, roundId) !== undefined;

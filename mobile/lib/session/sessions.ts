@@ -1,0 +1,145 @@
+// Signing in and out, guest passes, and requests made with the right token.
+import type { Profile, SessionReply } from '@carryover/core/protocol/accounts';
+import type { GuestPass } from '@carryover/core/protocol/joining';
+import { PROBLEMS } from '@carryover/core/protocol/problem';
+import { isRefusal } from '../api/errors';
+import type { Exchange, Http, Method } from '../api/http';
+import { type AppStore, sessionChanged } from '../store/store';
+import { type Disk, KEYS, type Saved } from '../sync/disk';
+import type { Vault } from '../sync/ports';
+import { actorIn, type Pass, passFor, passOf, type Session, SIGNED_OUT } from './session';
+
+export interface RequestOptions extends Omit<Exchange, 'token'> {
+  /** Speak as whoever this phone is in that round: its guest, or else the account. */
+  roundId?: string;
+  anonymous?: boolean;
+}
+
+const tokenKey = (actorId: string): string => `carryover.token.${actorId}`;
+
+export class Sessions {
+  constructor(
+    private readonly store: AppStore,
+    private readonly disk: Disk,
+    private readonly vault: Vault,
+    private readonly http: Http,
+  ) {}
+
+  get current(): Session {
+    return this.store.getState().session;
+  }
+
+  request = <Reply>(method: Method, path: string, options: RequestOptions = {}): Promise<Reply> => {
+    const { roundId, anonymous, ...exchange } = options;
+    const actorId = roundId === undefined ? this.current.user?.id : actorIn(this.current, roundId);
+    return anonymous || actorId === undefined
+      ? this.http(method, path, exchange)
+      : this.requestAs(actorId, method, path, exchange);
+  };
+
+  /** Only our own server's rejection of the token that is still in use ends a session. */
+  async requestAs<Reply>(actorId: string, method: Method, path: string, exchange?: Exchange): Promise<Reply> {
+    const token = this.current.tokens[actorId];
+    try {
+      return await this.http(method, path, { ...exchange, token });
+    } catch (error) {
+      if (isRefusal(error, PROBLEMS.sessionRejected.key) && this.current.tokens[actorId] === token) {
+        if (actorId === this.current.user?.id) await this.end();
+        else this.setPassUse(actorId, 'retired');
+      }
+      throw error;
+    }
+  }
+
+  /** Guest passes follow their holder into the account, which then adopts their seats. */
+  signIn = async ({ token, user }: SessionReply): Promise<void> => {
+    await this.vault.write(tokenKey(user.id), token);
+    if (this.current.user !== null && this.current.user.id !== user.id) await this.signOut();
+    for (const pass of this.current.passes.filter(({ accountId }) => accountId === null)) {
+      const use = pass.use === 'current' ? 'adopting' : pass.use;
+      this.disk.write(KEYS.pass(pass.guestId), { kind: 'pass', pass: { ...pass, accountId: user.id, use } });
+    }
+    this.disk.write(KEYS.user, { kind: 'user', user });
+    await this.reload();
+    if (this.current.user === null) throw new Error('The session could not be saved');
+  };
+
+  /** Needs no signal: the server is told if it can be reached. */
+  signOut = async (): Promise<void> => {
+    const { user, tokens } = this.current;
+    if (user === null) return;
+    this.http('POST', '/auth/logout', { token: tokens[user.id], body: {} }).catch(() => {});
+    await this.end();
+  };
+
+  setProfile = (user: Profile): void => {
+    if (user.id !== this.current.user?.id) return;
+    this.disk.write(KEYS.user, { kind: 'user', user });
+    this.change({ user });
+  };
+
+  async addPass(roundId: string, { guestId, token }: GuestPass): Promise<void> {
+    await this.vault.write(tokenKey(guestId), token);
+    this.retirePassFor(roundId);
+    const pass: Pass = { guestId, roundId, accountId: this.current.user?.id ?? null, use: 'current' };
+    this.putPass(pass, { ...this.current.tokens, [guestId]: token });
+  }
+
+  retirePassFor(roundId: string): void {
+    const pass = passFor(this.current, roundId);
+    if (pass) this.setPassUse(pass.guestId, 'retired');
+  }
+
+  setPassUse(guestId: string, use: Pass['use']): void {
+    const pass = passOf(this.current, guestId);
+    if (pass && pass.use !== use) this.putPass({ ...pass, use }, this.current.tokens);
+  }
+
+  async removePass(guestId: string): Promise<void> {
+    const { [guestId]: _removed, ...tokens } = this.current.tokens;
+    this.disk.write(KEYS.pass(guestId), null);
+    this.change({ tokens, passes: this.current.passes.filter((pass) => pass.guestId !== guestId) });
+    await this.disk.flushed();
+    await this.vault.remove(tokenKey(guestId));
+  }
+
+  async reload(): Promise<void> {
+    await this.disk.flushed();
+    await this.restore(await this.disk.readAll());
+  }
+
+  /** A record whose token is missing, as after moving to a new phone, counts for nothing. */
+  async restore(records: Saved[]): Promise<void> {
+    const tokens: Session['tokens'] = {};
+    const hasToken = async (actorId: string): Promise<boolean> => {
+      const token = await this.vault.read(tokenKey(actorId)).catch(() => null);
+      if (token !== null) tokens[actorId] = token;
+      return token !== null;
+    };
+    const saved = records.find((record) => record.kind === 'user')?.user;
+    const user = saved && (await hasToken(saved.id)) ? saved : null;
+    const passes: Pass[] = [];
+    for (const { pass } of records.filter((record) => record.kind === 'pass')) {
+      if (pass.accountId === (user?.id ?? null) && (await hasToken(pass.guestId))) passes.push(pass);
+    }
+    this.change({ user, passes, tokens });
+  }
+
+  private async end(): Promise<void> {
+    const { user } = this.current;
+    this.disk.write(KEYS.user, null);
+    this.change(SIGNED_OUT);
+    if (user) await this.vault.remove(tokenKey(user.id));
+    await this.disk.flushed();
+  }
+
+  private putPass(pass: Pass, tokens: Session['tokens']): void {
+    this.disk.write(KEYS.pass(pass.guestId), { kind: 'pass', pass });
+    const others = this.current.passes.filter(({ guestId }) => guestId !== pass.guestId);
+    this.change({ tokens, passes: [...others, pass] });
+  }
+
+  private change(fields: Partial<Session>): void {
+    this.store.dispatch(sessionChanged({ ...this.current, ...fields }));
+  }
+}

@@ -1,0 +1,24 @@
+// Passes the device's news to the client, and the client's to the query cache.
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import { ROUNDS_KEY } from '../api/rounds';
+import { client } from '../sync/appClient';
+import { onOtherTabWrite } from '../sync/otherTabs';
+import type { Cancel } from '../sync/ports';
+import { queryClient } from './queryClient';
+
+export function followDevice(): Cancel[] {
+  const network = addNetworkStateListener(({ isConnected }) => client.networkChanged(isConnected !== false));
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active') client.wake();
+  });
+  return [() => network.remove(), () => foreground.remove(), onOtherTabWrite(client.otherTabWrote)];
+}
+
+export const followClient = (): Cancel[] => [
+  client.news.userChanged.on(() => queryClient.clear()),
+  client.news.listChanged.on(() => void queryClient.invalidateQueries({ queryKey: ROUNDS_KEY })),
+  client.news.reconnected.on(
+    () => void queryClient.invalidateQueries({ predicate: ({ state }) => state.status === 'error' }),
+  ),
+];

@@ -1,0 +1,26 @@
+// What of the store belongs to whoever is using the phone now.
+import { actorIn, speaksFor } from '../session/session';
+import { keyOf, type Replica } from '../sync/replica';
+import type { AppState } from './store';
+
+export function replicaIn(state: AppState, roundId: string): Replica | undefined {
+  const actorId = actorIn(state.session, roundId);
+  return actorId === undefined ? undefined : state.replicas[keyOf({ actorId, roundId })];
+}
+
+/** Includes a guest's retired passes, and never another user's waiting changes. */
+export const ownReplicas = (state: AppState, roundId?: string): Replica[] =>
+  Object.values(state.replicas).filter(
+    (replica) =>
+      speaksFor(state.session, replica.actorId) && (roundId === undefined || replica.roundId === roundId),
+  );
+
+/** Rounds that are still being set up or played, last opened first. */
+export const openReplicas = (state: AppState): Replica[] =>
+  ownReplicas(state)
+    .filter((replica) => replica === replicaIn(state, replica.roundId))
+    .filter(({ shown }) => shown !== null && shown.status !== 'finished')
+    .sort((a, b) => b.openedAt - a.openedAt);
+
+export const unsentCount = (state: AppState, roundId?: string): number =>
+  ownReplicas(state, roundId).reduce((count, replica) => count + replica.pending.length, 0);

@@ -1,0 +1,60 @@
+// The app's state. The sync code works out each new value; the store holds it and tells the screens.
+import { configureStore, createSlice, type PayloadAction, type Store, Tuple } from '@reduxjs/toolkit';
+import { type Session, SIGNED_OUT } from '../session/session';
+import { keyOf, type Replica, type ReplicaId } from '../sync/replica';
+
+export interface Health {
+  /** The last attempt to reach the server failed. */
+  offline: boolean;
+  /** Changes that this phone could not write to its storage. */
+  unsavedChanges: number;
+}
+
+export interface AppState {
+  session: Session;
+  replicas: Record<string, Replica>;
+  health: Health;
+}
+
+const session = createSlice({
+  name: 'session',
+  initialState: SIGNED_OUT,
+  reducers: { sessionChanged: (_, { payload }: PayloadAction<Session>) => payload },
+});
+
+const replicas = createSlice({
+  name: 'replicas',
+  initialState: {} as AppState['replicas'],
+  reducers: {
+    replicaChanged(state, { payload }: PayloadAction<Replica>) {
+      state[keyOf(payload)] = payload;
+    },
+    replicaDropped(state, { payload }: PayloadAction<ReplicaId>) {
+      delete state[keyOf(payload)];
+    },
+  },
+});
+
+const health = createSlice({
+  name: 'health',
+  initialState: { offline: false, unsavedChanges: 0 } as Health,
+  reducers: {
+    healthChanged(state, { payload }: PayloadAction<Partial<Health>>) {
+      Object.assign(state, payload);
+    },
+  },
+});
+
+export const { sessionChanged } = session.actions;
+export const { replicaChanged, replicaDropped } = replicas.actions;
+export const { healthChanged } = health.actions;
+
+export type AppStore = Store<AppState>;
+
+export const createStore = (): AppStore =>
+  configureStore({
+    reducer: { session: session.reducer, replicas: replicas.reducer, health: health.reducer },
+    // The default checks walk every round on every tap, and the dev tools would show tokens.
+    middleware: () => new Tuple(),
+    devTools: false,
+  });

@@ -1,0 +1,123 @@
+// Puts the sync code together on a set of ports. It uses nothing of React Native, so tests run it as it is.
+import type { ApiError } from '../api/errors';
+import { createHttp, type Http } from '../api/http';
+import { type Session, speaksFor } from '../session/session';
+import { Sessions } from '../session/sessions';
+import { type AppStore, createStore, healthChanged } from '../store/store';
+import { Disk, isSessionKey, KEYS, readRecord, type Saved } from './disk';
+import { Dispatcher } from './dispatcher';
+import { Link } from './link';
+import { createNews, type News } from './news';
+import type { Cancel, Ports } from './ports';
+import { Replicas } from './replicas';
+import { RoundActions } from './roundActions';
+import { ServerClock } from './serverClock';
+
+export interface Client {
+  store: AppStore;
+  sessions: Sessions;
+  rounds: RoundActions;
+  news: News;
+  /** Reads what the phone has saved. It never waits for the network. */
+  start(): Promise<void>;
+  /** Keeps the round fresh, and the socket on it, until cancelled. */
+  watch(roundId: string): Cancel;
+  /** The app is back in front. */
+  wake(): void;
+  /** Only a hint: it sets off an attempt, and the attempt decides. */
+  networkChanged(connected: boolean): void;
+  otherTabWrote(key: string, text: string | null): void;
+}
+
+export function createClient(ports: Ports): Client {
+  const store = createStore();
+  const news = createNews();
+  const disk = new Disk(ports.storage, (unsavedChanges) => store.dispatch(healthChanged({ unsavedChanges })));
+  const serverClock = new ServerClock(ports.clock);
+  const replicas = new Replicas(store, disk);
+  const sessions = new Sessions(store, disk, ports.vault, notingReach(createHttp(ports)));
+  const link = new Link(ports, serverClock, {
+    onMessage(target, message) {
+      setOffline(false);
+      if (message.type === 'pong') disk.write(KEYS.clock, { kind: 'clock', reading: serverClock.reading });
+      if (message.type === 'pong') disk.retryFailed();
+      dispatcher.onMessage(target, message);
+    },
+    onDown: (target) => dispatcher.onDown(target),
+  });
+  const parts = { ports, store, disk, sessions, replicas, serverClock, link, news };
+  const dispatcher = new Dispatcher(parts);
+  let started: Promise<void> | undefined;
+
+  function setOffline(offline: boolean): void {
+    if (offline === store.getState().health.offline) return;
+    store.dispatch(healthChanged({ offline }));
+    if (offline) return;
+    wake();
+    news.reconnected.emit();
+  }
+
+  function notingReach(http: Http): Http {
+    return async (method, path, exchange) => {
+      const reply = http<never>(method, path, exchange);
+      const failure = await reply.then(() => null).catch((error: ApiError) => error.kind);
+      // A caller that gives up, or a slow upload beside a live socket, says nothing about the signal.
+      if (failure === null || failure === 'refused') setOffline(false);
+      else if (!exchange?.signal?.aborted && !link.isLive) setOffline(true);
+      return reply;
+    };
+  }
+
+  function wake(): void {
+    disk.retryFailed();
+    link.check();
+    dispatcher.refreshOthers();
+    dispatcher.hurry();
+  }
+
+  function followSession(before: Session, after: Session): void {
+    if (after.user?.id !== before.user?.id) {
+      for (const replica of replicas.all())
+        if (replica.actorId === before.user?.id && !speaksFor(after, replica.actorId))
+          replicas.forget(replica);
+      news.userChanged.emit();
+    }
+    if (after.tokens !== before.tokens || after.passes !== before.passes) dispatcher.followSession();
+  }
+
+  async function start(): Promise<void> {
+    // With storage blocked the app still runs, and says so when a change cannot be saved.
+    const records = await disk.readAll().catch((): Saved[] => []);
+    const saved = records.find((record) => record.kind === 'clock');
+    serverClock.reading = saved?.reading ?? serverClock.reading;
+    replicas.restore(records);
+    await sessions.restore(records);
+    let seen = store.getState().session;
+    store.subscribe(() => {
+      const before = seen;
+      seen = store.getState().session;
+      if (seen !== before) followSession(before, seen);
+      dispatcher.aimLink();
+    });
+    dispatcher.followSession();
+    dispatcher.refreshOthers();
+  }
+
+  return {
+    store,
+    sessions,
+    news,
+    rounds: new RoundActions(parts, dispatcher),
+    start: () => (started ??= start()),
+    watch: (roundId) => dispatcher.watch(roundId),
+    wake,
+    networkChanged: (connected) => (connected ? wake() : link.reconnect()),
+    otherTabWrote(key, text) {
+      if (isSessionKey(key)) return void sessions.reload();
+      const record = readRecord(key, text);
+      if (record === null) return;
+      replicas.restore([record]);
+      dispatcher.sendQueues();
+    },
+  };
+}

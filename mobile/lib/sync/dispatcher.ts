@@ -1,0 +1,124 @@
+// Decides which round the socket is on, gives each replica a courier, and hands them the socket's messages.
+import type { Notice, ServerMessage } from '@carryover/core/protocol/socket';
+import { actorIn, passOf, speaksFor } from '../session/session';
+import { openReplicas, ownReplicas, replicaIn } from '../store/selectors';
+import { Courier } from './courier';
+import type { Target } from './link';
+import type { Parts } from './parts';
+import type { Cancel } from './ports';
+import { keyOf, type Replica, type ReplicaId } from './replica';
+
+export class Dispatcher {
+  private readonly couriers = new Map<string, { id: ReplicaId; courier: Courier }>();
+  /** The rounds on screen, the topmost last. */
+  private watches: { roundId: string }[] = [];
+
+  constructor(private readonly parts: Parts) {}
+
+  courierOf({ actorId, roundId }: ReplicaId): Courier {
+    const id = { actorId, roundId };
+    const entry = this.couriers.get(keyOf(id)) ?? { id, courier: new Courier(id, this.parts) };
+    this.couriers.set(keyOf(id), entry);
+    return entry.courier;
+  }
+
+  watch(roundId: string): Cancel {
+    const watch = { roundId };
+    const alreadyOpen = this.isWatched(roundId);
+    this.watches.push(watch);
+    if (!alreadyOpen) this.open(roundId);
+    this.aimLink();
+    return () => {
+      this.watches = this.watches.filter((other) => other !== watch);
+      this.aimLink();
+    };
+  }
+
+  /** Call whenever the phone may have stopped or started speaking for someone. */
+  followSession(): void {
+    const { sessions, replicas } = this.parts;
+    for (const [key, { id, courier }] of this.couriers) {
+      if (speaksFor(sessions.current, id.actorId)) continue;
+      courier.stop();
+      this.couriers.delete(key);
+    }
+    this.aimLink();
+    for (const { guestId, roundId } of sessions.current.passes) this.courierOf({ actorId: guestId, roundId });
+    for (const replica of replicas.all())
+      if (speaksFor(sessions.current, replica.actorId)) this.courierOf(replica);
+    for (const { roundId } of this.watches) this.open(roundId);
+    this.hurry();
+  }
+
+  hurry(): void {
+    for (const { courier } of this.couriers.values()) courier.hurry();
+  }
+
+  /** Rounds that the socket is not on hear nothing of their own, so they are fetched now and then. */
+  refreshOthers(): void {
+    for (const replica of openReplicas(this.parts.store.getState()))
+      if (!this.parts.link.carries(replica)) this.courierOf(replica).markStale();
+  }
+
+  sendQueues(): void {
+    for (const replica of ownReplicas(this.parts.store.getState()))
+      if (replica.pending.length > 0) this.courierOf(replica).nudge();
+  }
+
+  /** The round on screen, or else the last one opened, or else notices only. */
+  aimLink(): void {
+    const state = this.parts.store.getState();
+    const { user, tokens } = state.session;
+    const isLive = (replica?: Replica): boolean =>
+      replica?.confirmed != null &&
+      replica.confirmed.status !== 'finished' &&
+      passOf(state.session, replica.actorId)?.use !== 'adopting';
+    const watched = this.watches.map(({ roundId }) => replicaIn(state, roundId)).reverse();
+    const replica = watched.find(isLive) ?? openReplicas(state).find(isLive);
+    const actorId = replica?.actorId ?? user?.id;
+    const roundId = replica?.roundId ?? null;
+    this.parts.link.aim(actorId === undefined ? null : { actorId, roundId, token: tokens[actorId] });
+  }
+
+  onMessage({ actorId, roundId }: Target, message: ServerMessage): void {
+    if (message.type === 'notice') return this.onNotice(message.notice);
+    if (message.type === 'hello') this.hurry();
+    if (roundId === null || message.type === 'ack' || message.type === 'error') return;
+    const courier = this.courierOf({ actorId, roundId });
+    if (message.type === 'hello' || message.type === 'pong') {
+      if (message.revision !== courier.inbox.revision) courier.markStale();
+      if (message.type === 'hello' && this.isWatched(roundId)) courier.arrive();
+    } else if ('changeId' in message) {
+      courier.inbox.takeEvent(message);
+      courier.nudge();
+    }
+  }
+
+  /** HTTP says why a socket was refused, and keeps the round moving where sockets are blocked. */
+  onDown({ actorId, roundId }: Target): void {
+    if (roundId !== null) this.courierOf({ actorId, roundId }).markStale();
+    else this.parts.sessions.requestAs(actorId, 'GET', '/me').catch(() => {});
+  }
+
+  private onNotice(notice: Notice): void {
+    this.parts.news.notice.emit(notice);
+    this.parts.news.listChanged.emit();
+    this.refreshOthers();
+  }
+
+  private isWatched(roundId: string): boolean {
+    return this.watches.some((watch) => watch.roundId === roundId);
+  }
+
+  private open(roundId: string): void {
+    const { sessions, replicas, link, ports } = this.parts;
+    const actorId = actorIn(sessions.current, roundId);
+    if (actorId === undefined) return;
+    const id = { actorId, roundId };
+    replicas.put({ ...replicas.get(id), openedAt: ports.clock.now() });
+    replicas.trim((replica) => this.isWatched(replica.roundId));
+    if (!link.carries(id)) this.courierOf(id).markStale();
+    this.courierOf(id).arrive();
+    this.courierOf(id).hurry();
+  }
+}

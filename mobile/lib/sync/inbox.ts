@@ -1,0 +1,118 @@
+// Brings the server's word into one replica: answers, events and snapshots, in whatever order they come.
+import type { Problem } from '@carryover/core/protocol/problem';
+import type { ChangeResult } from '@carryover/core/protocol/rounds';
+import { applyEvent, type RoundEvent } from '@carryover/core/round/events';
+import type { Round } from '@carryover/core/round/round';
+import { conflictBetween } from './conflicts';
+import type { Parts } from './parts';
+import {
+  idOf,
+  type QueuedChange,
+  type Replica,
+  type ReplicaId,
+  revised,
+  withRefusals,
+  without,
+} from './replica';
+
+export class Inbox {
+  /** The revision that includes each answered change. It stays pending until then, so nothing flickers. */
+  private readonly answered = new Map<string, number>();
+  /** Events that came ahead of their turn, by revision. */
+  private readonly early = new Map<number, RoundEvent>();
+
+  constructor(
+    private readonly id: ReplicaId,
+    private readonly parts: Pick<Parts, 'replicas' | 'news'>,
+  ) {}
+
+  private get replica(): Replica {
+    return this.parts.replicas.get(this.id);
+  }
+
+  get revision(): number {
+    return this.replica.confirmed?.revision ?? -1;
+  }
+
+  /** The server is known to have revisions that have not come. */
+  get behind(): boolean {
+    return this.answered.size + this.early.size > 0;
+  }
+
+  unanswered(): QueuedChange[] {
+    return this.replica.pending.filter((queued) => !this.answered.has(idOf(queued)));
+  }
+
+  takeResults(results: ChangeResult[]): void {
+    const refusals = new Map<string, Problem>();
+    for (const { changeId, revision, error } of results) {
+      if (error) refusals.set(changeId, error);
+      else this.answered.set(changeId, revision);
+    }
+    this.commit(withRefusals(this.replica, refusals));
+    this.confirm(this.replica.confirmed);
+  }
+
+  takeEvent(event: RoundEvent): void {
+    if (event.revision > this.revision) this.early.set(event.revision, event);
+    this.applyEvents();
+  }
+
+  /** Call before asking for a snapshot, and pass the snapshot to the function that it returns. */
+  expectSnapshot(): (round: Round) => void {
+    const revisionBefore = this.revision;
+    const [answered, early] = [[...this.answered.keys()], [...this.early.keys()]];
+    return (round) => {
+      // Older than what came before it was asked for: the server has been restored from a backup.
+      if (round.revision < revisionBefore) this.confirm(round);
+      this.takeRound(round);
+      answered.forEach((changeId) => this.answered.delete(changeId));
+      early.forEach((revision) => this.early.delete(revision));
+    };
+  }
+
+  takeRound(round: Round): void {
+    if (round.revision >= this.revision) this.confirm(round);
+    this.applyEvents();
+  }
+
+  /** The server will not show this round. What it has accepted needs no more waiting for. */
+  takeAbsence(absence: 'gone' | 'notMember'): void {
+    const pending = this.unanswered();
+    this.answered.clear();
+    this.early.clear();
+    this.commit(revised(this.replica, { confirmed: null, pending, absence }));
+  }
+
+  private applyEvents(): void {
+    for (const revision of this.early.keys()) if (revision <= this.revision) this.early.delete(revision);
+    const { confirmed, pending, shown: before } = this.replica;
+    const event = this.early.get(this.revision + 1);
+    if (!confirmed || !event) return;
+    const isOwn = pending.some((queued) => idOf(queued) === event.changeId);
+    if (isOwn) this.answered.set(event.changeId, event.revision);
+    this.confirm(applyEvent(confirmed, event));
+    const { shown: after } = this.replica;
+    if (!isOwn && before && after) this.parts.news.roundEvent.emit({ event, before, after });
+    this.applyEvents();
+  }
+
+  private confirm(confirmed: Round | null): void {
+    if (confirmed === null) return;
+    const { replica, answered } = this;
+    const included = (changeId: string): boolean =>
+      (answered.get(changeId) ?? Infinity) <= confirmed.revision;
+    const pending = without(replica.pending, included);
+    for (const changeId of answered.keys()) if (included(changeId)) answered.delete(changeId);
+    if (confirmed !== replica.confirmed || pending !== replica.pending)
+      this.commit(revised(replica, { confirmed, pending, absence: null }));
+  }
+
+  private commit(next: Replica): void {
+    const { replica, parts } = this;
+    parts.replicas.put(next);
+    const conflict = conflictBetween(replica, next);
+    if (conflict !== null) parts.news.conflict.emit(conflict);
+    if (next.confirmed?.status !== replica.confirmed?.status) parts.news.listChanged.emit();
+  }
+}

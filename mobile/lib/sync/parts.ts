@@ -1,0 +1,20 @@
+// The long-lived pieces that the sync code shares.
+import type { Sessions } from '../session/sessions';
+import type { AppStore } from '../store/store';
+import type { Disk } from './disk';
+import type { Link } from './link';
+import type { News } from './news';
+import type { Ports } from './ports';
+import type { Replicas } from './replicas';
+import type { ServerClock } from './serverClock';
+
+export interface Parts {
+  ports: Ports;
+  store: AppStore;
+  disk: Disk;
+  sessions: Sessions;
+  replicas: Replicas;
+  serverClock: ServerClock;
+  link: Link;
+  news: News;
+}

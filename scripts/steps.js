@@ -45,3 +45,9 @@ export function run(command, { cwd = '.', env = {}, stdout = process.stderr } = 
     process.exit(status ?? 1);
   }
 }
+
+export const INSTALL = {
+  doing: 'Installing dependencies (a minute or two)',
+  inputs: ['package-lock.json'],
+  stamp: 'node_modules/.installed',
+};

@@ -29,7 +29,11 @@ async function buildServer() {
     external: Object.keys(manifest.dependencies),
     // Bundled CommonJS packages call `require` for Node's own modules.
     banner: {
-      js: "import { createRequire as bundleRequire } from 'node:module'; const require = bundleRequire(import.meta.url);",
+      js: [
+        '#!/usr/bin/env node',
+        "import { createRequire as bundleRequire } from 'node:module';",
+        'const require = bundleRequire(import.meta.url);',
+      ].join('\n'),
     },
   });
   if (existsSync(join(root, 'backend/migrations')))

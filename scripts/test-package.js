@@ -11,8 +11,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { root } from './steps.js';
 
 const folder = mkdtempSync(join(tmpdir(), 'carryover-package-'));
-const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !/^npm_(config_local|package)/.test(name)));
-const npm = (cwd, ...args) => execFileSync('npm', args, { cwd, env, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
+const env = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) => !/^npm_(config_local|package)/.test(name)),
+);
+const npm = (cwd, ...args) =>
+  execFileSync('npm', args, { cwd, env, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
 
 async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
@@ -29,7 +32,13 @@ async function checkServes(url) {
   }
   const [, script] = /<script[^>]* src="([^"]+)"/.exec(await (await fetch(url)).text());
   assert.match((await fetch(url + script)).headers.get('content-type'), /javascript/);
-  const ana = { name: 'Ana', phone: '+14155550132', email: 'ana@example.com', homeClub: 'Old Mill', password: 'a long password' };
+  const ana = {
+    name: 'Ana',
+    phone: '+14155550132',
+    email: 'ana@example.com',
+    homeClub: 'Old Mill',
+    password: 'a long password',
+  };
   const headers = { 'content-type': 'application/json' };
   const reply = await fetch(`${url}/auth/signup`, { method: 'POST', headers, body: JSON.stringify(ana) });
   assert.ok((await reply.json()).token);
@@ -37,7 +46,8 @@ async function checkServes(url) {
 
 let server;
 try {
-  const source = process.argv[2] ?? join(folder, npm(root, 'pack', '--silent', '--pack-destination', folder).trim());
+  const source =
+    process.argv[2] ?? join(folder, npm(root, 'pack', '--silent', '--pack-destination', folder).trim());
   writeFileSync(join(folder, 'package.json'), '{}');
   npm(folder, 'install', '--no-audit', '--no-fund', source);
   const port = await freePort();

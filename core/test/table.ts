@@ -37,7 +37,13 @@ export class Table {
   constructor(players: string | SeatDraft[], games: Game[] = [], start = true) {
     const course = { courseName: 'Old Mill', holes: 18, firstHole: 1 } as const;
     const drafts = typeof players === 'string' ? seats(players) : players;
-    const setup = { ...course, par: defaultPars(18), strokeIndex: defaultStrokeIndexes(18), players: drafts, games };
+    const setup = {
+      ...course,
+      par: defaultPars(18),
+      strokeIndex: defaultStrokeIndexes(18),
+      players: drafts,
+      games,
+    };
     this.must(ORGANIZER, { type: 'round.create', roundId: 'round', setup });
     if (start) this.must(ORGANIZER, { type: 'round.start' });
   }
@@ -86,7 +92,13 @@ export class Table {
   }
 
   join(playerId: string) {
-    return this.try(`phone-${playerId}`, { type: 'seat.join', playerId, name: playerId, handicap: null, kind: 'guest' });
+    return this.try(`phone-${playerId}`, {
+      type: 'seat.join',
+      playerId,
+      name: playerId,
+      handicap: null,
+      kind: 'guest',
+    });
   }
 
   seat(playerId: string) {

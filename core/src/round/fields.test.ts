@@ -34,7 +34,9 @@ describe('typed input', () => {
     expect(parseName(`  ${name}\n`)).toEqual({ ok: true, value: name }),
   );
 
-  it.each(['', ' \u0000\u200b ', 'x'.repeat(61)])('the name %j is refused', (name) => expect(parseName(name).ok).toBe(false));
+  it.each(['', ' \u0000\u200b ', 'x'.repeat(61)])('the name %j is refused', (name) =>
+    expect(parseName(name).ok).toBe(false),
+  );
 
   it('indexes 1–9 from a nine-hole card become odd', () => {
     const typed = [3, 1, 2, 9, 8, 7, 4, 5, 6];
@@ -70,7 +72,10 @@ describe('a join code', () => {
 });
 
 it('players with one name are told apart', () => {
-  const players = ['Ana Ruiz', 'Mike', 'mike', 'Sam Snead', 'Sam Torrance'].map((name) => ({ playerId: name, name }));
+  const players = ['Ana Ruiz', 'Mike', 'mike', 'Sam Snead', 'Sam Torrance'].map((name) => ({
+    playerId: name,
+    name,
+  }));
   expect([...shortNames(players).values()]).toEqual(['Ana', 'Mike (1)', 'mike (2)', 'Sam S.', 'Sam T.']);
   expect([...displayNames(players).values()].slice(0, 3)).toEqual(['Ana Ruiz', 'Mike (1)', 'mike (2)']);
 });

@@ -27,21 +27,30 @@ describe('a score', () => {
     expect(table.lastNote).toBe('Round started');
     table.play(7, { B: 4 });
     expect(table.lastNote).toBe("B's 7th, 5 → 4");
-    expect(table.round.history.at(-1)).toMatchObject({ by: 'A', correction: { playerId: 'B', hole: 7, from: 5, to: 4 } });
+    expect(table.round.history.at(-1)).toMatchObject({
+      by: 'A',
+      correction: { playerId: 'B', hole: 7, from: 5, to: 4 },
+    });
   });
 
   it('typed last wins, in whatever order the edits arrive', () => {
-    const edits = fc.array(fc.record({ editedAt: fc.integer({ min: 1, max: 4 }), strokes: fc.integer({ min: 1, max: 15 }) }), {
-      minLength: 4,
-      maxLength: 4,
-    });
+    const edits = fc.array(
+      fc.record({ editedAt: fc.integer({ min: 1, max: 4 }), strokes: fc.integer({ min: 1, max: 15 }) }),
+      {
+        minLength: 4,
+        maxLength: 4,
+      },
+    );
     const order = fc.shuffledSubarray([0, 1, 2, 3], { minLength: 4 });
     const property = fc.property(edits, order, (typed, arrival) => {
       const table = new Table('ABCD');
       ['B', 'C', 'D'].forEach((id) => table.take(id));
       const phones = [ORGANIZER, 'phone-B', 'phone-C', 'phone-D'];
       for (const index of arrival) {
-        table.score(phones[index], 'A', 1, typed[index].strokes, { editedAt: typed[index].editedAt, changeId: `c${index}` });
+        table.score(phones[index], 'A', 1, typed[index].strokes, {
+          editedAt: typed[index].editedAt,
+          changeId: `c${index}`,
+        });
       }
       const latest = Math.max(...typed.map(({ editedAt }) => editedAt));
       expect(table.round.scores.A[0]).toBe(typed.findLast(({ editedAt }) => editedAt === latest)!.strokes);
@@ -107,7 +116,9 @@ describe('a press', () => {
   });
 
   it.each([1, 10, 19])('cannot start on hole %s', (startHole) => {
-    expect(new Table('AB', [game('nassau', 'A v B')]).try(ORGANIZER, { ...press, startHole })).toBe('input.invalid');
+    expect(new Table('AB', [game('nassau', 'A v B')]).try(ORGANIZER, { ...press, startHole })).toBe(
+      'input.invalid',
+    );
   });
 
   it('can be withdrawn until its first hole counts', () => {

@@ -14,18 +14,26 @@ describe('starting', () => {
     ['ABCD E', [], 'E is alone in group 2; a group needs 2–4 players'],
     ['A', [], 'A round needs at least 2 players'],
   ])('%s waits, and says why', (players, games, message) => {
-    expect(new Table(players, games, false).outcome(ORGANIZER, { type: 'round.start' })).toMatchObject({ error: { message } });
+    expect(new Table(players, games, false).outcome(ORGANIZER, { type: 'round.start' })).toMatchObject({
+      error: { message },
+    });
   });
 
   it('names whoever lacks a handicap in a net game, and lets them set their own', () => {
     const table = new Table('AB', [game('skins', 'AB', { net: true, ...everyone })], false);
     table.join('C');
     expect(startProblem(table.round)?.message).toBe('C needs a handicap for net Skins');
-    expect(table.try('phone-C', { type: 'player.edit', playerId: 'B', handicap: 1 })).toBe('round.organizerOnly');
-    expect(table.try('phone-C', { type: 'player.edit', playerId: 'C', foursome: 2 })).toBe('round.organizerOnly');
+    expect(table.try('phone-C', { type: 'player.edit', playerId: 'B', handicap: 1 })).toBe(
+      'round.organizerOnly',
+    );
+    expect(table.try('phone-C', { type: 'player.edit', playerId: 'C', foursome: 2 })).toBe(
+      'round.organizerOnly',
+    );
     table.must('phone-C', { type: 'player.edit', playerId: 'C', handicap: 9 });
     table.must(ORGANIZER, { type: 'round.start' });
-    expect(table.try('phone-C', { type: 'player.edit', playerId: 'C', handicap: 30 })).toBe('round.organizerOnly');
+    expect(table.try('phone-C', { type: 'player.edit', playerId: 'C', handicap: 30 })).toBe(
+      'round.organizerOnly',
+    );
   });
 
   it('with no signal is not undone by a join that the organizer never saw', () => {
@@ -95,7 +103,12 @@ describe('a seat', () => {
   it('taken by an account goes back to what it was when freed', () => {
     const table = new Table([...seats('A'), { ...seats('B')[0], handicap: null }]);
     table.must('sam', { type: 'seat.take', playerId: 'B', account: sam });
-    expect(table.seat('B')).toMatchObject({ name: 'Sam Snead', kind: 'account', userId: 'sam', handicap: 13 });
+    expect(table.seat('B')).toMatchObject({
+      name: 'Sam Snead',
+      kind: 'account',
+      userId: 'sam',
+      handicap: 13,
+    });
     table.must(ORGANIZER, { type: 'seat.free', playerId: 'B' });
     expect(table.seat('B')).toMatchObject({ name: 'B', kind: 'guest', userId: null });
     expect([isOpenSeat(table.seat('B')), isMember(table.round, 'sam')]).toEqual([true, false]);
@@ -148,7 +161,9 @@ describe('during play', () => {
     [{ type: 'player.swap', playerId: 'B', withPlayerId: 'D' }],
   ] as const)('%o is refused, naming the bet', (edit) => {
     const table = new Table('ABC DE', [game('nassau', 'A v B', { net: true })]);
-    expect(table.outcome(ORGANIZER, edit)).toMatchObject({ error: { message: expect.stringContaining('the Nassau bet') } });
+    expect(table.outcome(ORGANIZER, edit)).toMatchObject({
+      error: { message: expect.stringContaining('the Nassau bet') },
+    });
   });
 
   it('a no-show is dropped, but a player with scores in a bet is not', () => {
@@ -171,7 +186,10 @@ describe('during play', () => {
     const table = new Table('AB', [game('skins', 'AB')]);
     table.must(ORGANIZER, { type: 'player.edit', playerId: 'B', handicap: 12, leftAfter: 13 });
     expect(table.lastNote).toBe('B: handicap 0 → 12 · left after the 13th');
-    table.must(ORGANIZER, { type: 'game.put', game: game('skins', 'AB', { stake: 1000, options: { carryover: true } }) });
+    table.must(ORGANIZER, {
+      type: 'game.put',
+      game: game('skins', 'AB', { stake: 1000, options: { carryover: true } }),
+    });
     expect(table.lastNote).toBe('Skins: stake $5 → $10 · carryover on');
     table.must(ORGANIZER, { type: 'course.edit', course: { par: table.round.par.with(2, 5) } });
     expect(table.lastNote).toBe('Hole 3 par, 4 → 5');
@@ -185,7 +203,10 @@ describe('during play', () => {
   });
 
   it('a 65th game is refused', () => {
-    const table = new Table('AB', Array.from({ length: 64 }, (_, index) => game('skins', 'AB', { id: `g${index}` })));
+    const table = new Table(
+      'AB',
+      Array.from({ length: 64 }, (_, index) => game('skins', 'AB', { id: `g${index}` })),
+    );
     expect(table.try(ORGANIZER, { type: 'game.put', game: game('skins', 'AB') })).toBe('round.tooManyGames');
   });
 });

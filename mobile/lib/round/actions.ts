@@ -14,5 +14,4 @@ export const {
 
 export const onNotice = client.news.notice.on;
 export const onRoundEvent = client.news.roundEvent.on;
-export const onConflict = client.news.conflict.on;
 export const onReconnect = client.news.reconnected.on;

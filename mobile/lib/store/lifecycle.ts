@@ -1,10 +1,11 @@
-// Passes the device's news to the client, and the client's to the query cache.
+// Passes the device's news to the client, and the client's to the screens and the query cache.
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { ROUNDS_KEY } from '../api/rounds';
 import { client } from '../sync/appClient';
 import { onOtherTabWrite } from '../sync/otherTabs';
 import type { Cancel } from '../sync/ports';
+import { toast } from '../toast';
 import { queryClient } from './queryClient';
 
 export function followDevice(): Cancel[] {
@@ -16,6 +17,7 @@ export function followDevice(): Cancel[] {
 }
 
 export const followClient = (): Cancel[] => [
+  client.news.conflict.on(toast),
   client.news.userChanged.on(() => queryClient.clear()),
   client.news.listChanged.on(() => void queryClient.invalidateQueries({ queryKey: ROUNDS_KEY })),
   client.news.reconnected.on(

@@ -2,13 +2,14 @@
 import type { Card } from '../round/card';
 import { indexOf } from '../round/holes';
 import { playingHandicaps, strokesAtIndex } from './handicap';
+import { playersOf } from './index';
 
 /** What a player plays off: 0 with no net game, and the most that any gives where their games differ. */
 export function cardHandicap(card: Card, playerId: string): number {
   const handicaps = card.games
     .filter((game) => game.net && game.playerIds.includes(playerId))
     .map((game) => {
-      const players = card.players.filter((player) => game.playerIds.includes(player.playerId));
+      const players = playersOf(card.players, game);
       return playingHandicaps(game, players)[players.findIndex((player) => player.playerId === playerId)];
     });
   return Math.max(0, ...handicaps);

@@ -26,8 +26,9 @@ export const gameTitle = (game: Pick<Game, 'type'>): string => GAMES[game.type].
 
 export const howItPays = (game: Game): string => GAMES[game.type].howItPays(game);
 
-function playersOf(players: readonly Player[], game: Game): Player[] {
-  const found: Player[] = [];
+/** A game's players, in the order of its `playerIds`. */
+export function playersOf<Member extends Player>(players: readonly Member[], game: Game): Member[] {
+  const found: Member[] = [];
   for (const playerId of game.playerIds) {
     const player = players.find((candidate) => candidate.playerId === playerId);
     if (player) found.push(player);

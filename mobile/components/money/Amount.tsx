@@ -1,0 +1,59 @@
+// The one way in which money is shown. Given its source, an amount is a button that opens its breakdown.
+import { formatSigned } from '@carryover/core/money/format';
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, type TextStyle } from 'react-native';
+import { Tap } from '@/components/ui/Tap';
+import { Text, type Tone } from '@/components/ui/Text';
+import { type AmountSource, openBreakdown, usePreloadedSheet } from './openBreakdown';
+
+interface FigureProps {
+  cents: number;
+  size?: 'detail' | 'row' | 'figure' | 'display';
+  style?: StyleProp<TextStyle>;
+  testID?: string;
+}
+
+interface AmountProps extends FigureProps {
+  /** Leave it out only inside something else that opens the breakdown. */
+  of?: AmountSource;
+  /** Whose money it is, for screen readers. */
+  label?: string;
+}
+
+const toneOf = (cents: number): Tone => (cents > 0 ? 'win' : cents < 0 ? 'loss' : 'text');
+
+/** What a screen reader says for something that opens a breakdown. */
+export const breakdownLabel = (whose: string | undefined, cents: number): string =>
+  `${whose ? `${whose} ` : ''}${formatSigned(cents)}, show breakdown`;
+
+function Figure({ cents, size = 'figure', style, testID }: FigureProps): ReactElement {
+  return (
+    <Text
+      testID={testID}
+      variant={size}
+      tone={toneOf(cents)}
+      numberOfLines={1}
+      style={[styles.figure, style]}
+    >
+      {formatSigned(cents)}
+    </Text>
+  );
+}
+
+function TappableAmount({ of, label, ...figure }: AmountProps & { of: AmountSource }): ReactElement {
+  usePreloadedSheet();
+  return (
+    <Tap label={breakdownLabel(label, figure.cents)} onPress={() => openBreakdown(of)} style={styles.tap}>
+      <Figure {...figure} />
+    </Tap>
+  );
+}
+
+export function Amount({ of, label, ...figure }: AmountProps): ReactElement {
+  return of ? <TappableAmount of={of} label={label} {...figure} /> : <Figure {...figure} />;
+}
+
+const styles = StyleSheet.create({
+  figure: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  tap: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,30 @@
+// A line of a list whose whole width opens its amount's breakdown.
+import type { ReactElement } from 'react';
+import { Chevron, Row } from '@/components/ui/Card';
+import { Amount, breakdownLabel } from './Amount';
+
+interface AmountRowProps {
+  title: string;
+  detail?: string;
+  cents: number;
+  isMine?: boolean;
+  onPress: () => void;
+}
+
+export function AmountRow({ title, detail, cents, isMine, onPress }: AmountRowProps): ReactElement {
+  return (
+    <Row
+      title={title}
+      detail={detail}
+      label={breakdownLabel(title, cents)}
+      edge={isMine ? 'accent' : undefined}
+      onPress={onPress}
+      right={
+        <>
+          <Amount cents={cents} />
+          <Chevron />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,8 @@
+// Who pays whom: the server's frozen answer once the round has finished, and the money as it stands until then.
+import { settle } from '@carryover/core/money/settlement';
+import type { Settlement } from '@carryover/core/round/card';
+import type { Round } from '@carryover/core/round/round';
+import { useMemo } from 'react';
+
+export const useSettlement = (round: Round): Settlement =>
+  useMemo(() => round.settlement ?? settle(round), [round]);

@@ -1,8 +1,16 @@
 // Every router of the API. Each names its routes by their full paths.
 import type { Router } from 'express';
 import type { Services } from '../services';
+import { authRoutes } from './auth';
 import { healthRoutes } from './health';
+import { meRoutes } from './me';
+import { peopleRoutes } from './people';
+import { statsRoutes } from './stats';
 
 export const API_ROUTERS: ((services: Services) => Router)[] = [
   healthRoutes,
+  authRoutes,
+  meRoutes,
+  peopleRoutes,
+  statsRoutes,
 ];

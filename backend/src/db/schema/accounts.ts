@@ -1,21 +1,76 @@
-// People and their sessions.
-import { doublePrecision, index, pgTable, text } from 'drizzle-orm/pg-core';
+// People, their sessions, and the links that they have been emailed.
+import { sql } from 'drizzle-orm';
+import {
+  type AnyPgColumn,
+  boolean,
+  doublePrecision,
+  index,
+  json,
+  pgTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/pg-core';
 import { epochMs } from '../columns';
 
-export const users = pgTable('users', {
-  id: text().primaryKey(),
-  name: text().notNull(),
-  phone: text(),
-  phoneHash: text(),
-  email: text().unique(),
-  passwordHash: text(),
-  homeClub: text().notNull().default(''),
-  handicap: doublePrecision(),
-  status: text({ enum: ['placeholder', 'claimed'] }).notNull(),
-  createdBy: text(),
-  pushToken: text(),
-  createdAt: epochMs().notNull(),
-});
+export interface SeatAddress {
+  roundId: string;
+  playerId: string;
+}
+
+/** An account has the status `claimed`. A placeholder has no email and no sign-in. */
+export const users = pgTable(
+  'users',
+  {
+    id: text().primaryKey(),
+    name: text().notNull(),
+    /** E.164. Null once the operator has released it. */
+    phone: text(),
+    phoneHash: text(),
+    /** Only the owner is found by this number. An account that has yet to confirm a claim is not. */
+    ownsPhone: boolean().notNull().default(false),
+    email: text().unique(),
+    passwordHash: text(),
+    homeClub: text().notNull().default(''),
+    handicap: doublePrecision(),
+    status: text({ enum: ['placeholder', 'claimed'] }).notNull(),
+    /** A placeholder's adder. Null once they have deleted their account. */
+    createdBy: text().references((): AnyPgColumn => users.id, { onDelete: 'set null' }),
+    createdAt: epochMs().notNull(),
+    /** A claimed placeholder stays, with the seats that it gave up, so that the claim can be undone. */
+    claimedBy: text().references((): AnyPgColumn => users.id, { onDelete: 'cascade' }),
+    claimedAt: epochMs(),
+    claimedSeats: json().$type<SeatAddress[]>(),
+    /** After an undone claim the adder's number proves nothing, as the wrong person may know it. */
+    needsInvite: boolean().notNull().default(false),
+  },
+  (table) => [
+    index().on(table.phoneHash),
+    index().on(table.claimedBy),
+    uniqueIndex('users_phone_owner')
+      .on(table.phoneHash)
+      .where(sql`owns_phone`),
+    uniqueIndex('users_one_placeholder').on(table.createdBy, table.phoneHash),
+  ],
+);
+
+export type User = typeof users.$inferSelect;
+
+/** Deleted when used. */
+export const emailLinks = pgTable(
+  'email_links',
+  {
+    /** The token's hash. */
+    id: text().primaryKey(),
+    purpose: text({ enum: ['claim', 'reset'] }).notNull(),
+    userId: text()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    /** The placeholder that a claim's proof was for. */
+    placeholderId: text().references(() => users.id, { onDelete: 'cascade' }),
+    expiresAt: epochMs().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
 
 /** A user's session has `userId`. A guest's has `guestId` and the one round that it opens. */
 export const sessions = pgTable(

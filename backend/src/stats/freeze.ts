@@ -1,0 +1,51 @@
+// Files a finished round under its players, at the finish and again whenever a seat changes hands.
+import { roundTotals, type SeatTotals } from '@carryover/core/money/stats';
+import { GUESTS } from '@carryover/core/protocol/stats';
+import type { Round } from '@carryover/core/round/round';
+import { eq } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { frozenTotals, type UserResult, userResults } from '../db/schema/stats';
+
+function summed(entries: [string, number][]): Record<string, number> {
+  const totals: Record<string, number> = {};
+  for (const [key, cents] of entries) totals[key] = (totals[key] ?? 0) + cents;
+  return totals;
+}
+
+/** A claim can give one user two seats. Their money adds up, and the fuller card is their score. */
+function resultsByUser(round: Round, totals: SeatTotals[]): [string, UserResult][] {
+  const ownerOf = Object.fromEntries(round.players.map((seat) => [seat.playerId, seat.userId ?? GUESTS]));
+  const userIds = [...new Set(Object.values(ownerOf))].filter((owner) => owner !== GUESTS);
+  return userIds.map((userId) => {
+    const seats = totals.filter(({ playerId }) => ownerOf[playerId] === userId);
+    const against = seats
+      .flatMap((seat) => Object.entries(seat.byOpponent))
+      .map(([playerId, cents]): [string, number] => [ownerOf[playerId], cents]);
+    const result: UserResult = {
+      net: seats.reduce((sum, seat) => sum + seat.net, 0),
+      games: summed(seats.flatMap((seat) => Object.entries(seat.byGameType))),
+      opponents: summed(against.filter(([owner]) => owner !== userId)),
+      holes: round.holes,
+      scoring: seats.map((seat) => seat.scoring).sort((a, b) => b.holesPlayed - a.holesPlayed)[0],
+    };
+    return [userId, result];
+  });
+}
+
+/** Call it in the transaction of every change that leaves a round finished. */
+export async function freezeStats(tx: Db, round: Round): Promise<void> {
+  const { id: roundId, finishedAt, courseName } = round;
+  if (finishedAt === null) return;
+  const [frozen] = await tx.select().from(frozenTotals).where(eq(frozenTotals.roundId, roundId));
+  const seats = frozen?.seats ?? roundTotals(round);
+  if (frozen) await tx.delete(userResults).where(eq(userResults.roundId, roundId));
+  else await tx.insert(frozenTotals).values({ roundId, seats });
+  const rows = resultsByUser(round, seats).map(([userId, result]) => ({
+    roundId,
+    userId,
+    finishedAt,
+    courseName,
+    result,
+  }));
+  if (rows.length > 0) await tx.insert(userResults).values(rows);
+}

@@ -1,0 +1,66 @@
+// Signing in with email and password.
+import { parseCurrentPassword } from '@carryover/core/accounts/fields';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { FormField } from '@/components/ui/FormField';
+import { Text } from '@/components/ui/Text';
+import { accountsApi } from '@/lib/api/accounts';
+import { signIn } from '@/lib/session/actions';
+import { AuthScreen } from './AuthScreen';
+import { EMAIL_INPUT } from './inputs';
+import { nextPath } from './nextPath';
+import { SubmitButton } from './SubmitButton';
+import { useLeaveWhenSignedIn } from './useLeaveWhenSignedIn';
+import { useServerForm } from './useServerForm';
+import { WithoutAccount } from './WithoutAccount';
+
+export function SignIn(): ReactElement {
+  const params = useLocalSearchParams();
+  const next = nextPath(params.next);
+  const form = useServerForm({ email: '', password: '' }, async (values) =>
+    signIn(await accountsApi.signIn(values)),
+  );
+  useLeaveWhenSignedIn(next, form.busy);
+  return (
+    <AuthScreen
+      title="Sign in"
+      masthead={
+        <Text variant="display" tone="accent" heading={1}>
+          Carryover
+        </Text>
+      }
+      lead="The scorecard that works out the bets"
+      links={
+        <>
+          <Button
+            variant="tinted"
+            title="Create an account"
+            onPress={() => router.replace({ pathname: '/sign-up', params })}
+          />
+          <WithoutAccount next={next} />
+        </>
+      }
+    >
+      <FormField
+        {...EMAIL_INPUT}
+        control={form.control}
+        name="email"
+        onNext={() => form.setFocus('password')}
+      />
+      <FormField
+        control={form.control}
+        name="password"
+        label="Password"
+        parse={parseCurrentPassword}
+        secureTextEntry
+        autoComplete="current-password"
+        autoCapitalize="none"
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
+      <SubmitButton form={form} title="Sign in →" />
+      <Button variant="link" title="Forgot password?" onPress={() => router.push('/forgot-password')} />
+    </AuthScreen>
+  );
+}

@@ -3,6 +3,7 @@ import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { ROUNDS_KEY } from '../api/rounds';
 import { client } from '../sync/appClient';
+import { keepAppOffline } from '../sync/keepAppOffline';
 import { onOtherTabWrite } from '../sync/otherTabs';
 import type { Cancel } from '../sync/ports';
 import { toast } from '../toast';
@@ -16,7 +17,14 @@ export function followDevice(): Cancel[] {
   return [() => network.remove(), () => foreground.remove(), onOtherTabWrite(client.otherTabWrote)];
 }
 
+/** Waits for a session, so that it never competes with a guest's first page. */
+function keepAppOfflineWhenNeeded(): void {
+  const { session, health } = client.store.getState();
+  if ((session.user !== null || session.passes.length > 0) && !health.offline) keepAppOffline();
+}
+
 export const followClient = (): Cancel[] => [
+  client.store.subscribe(keepAppOfflineWhenNeeded),
   client.news.conflict.on(toast),
   client.news.userChanged.on(() => queryClient.clear()),
   client.news.listChanged.on(() => void queryClient.invalidateQueries({ queryKey: ROUNDS_KEY })),

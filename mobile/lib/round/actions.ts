@@ -6,6 +6,7 @@ export const {
   createRound,
   acceptJoin,
   peekRound,
+  cachedRounds,
   refreshRound,
   finishRound,
   discardRound,

@@ -15,11 +15,16 @@ export const ownReplicas = (state: AppState, roundId?: string): Replica[] =>
       speaksFor(state.session, replica.actorId) && (roundId === undefined || replica.roundId === roundId),
   );
 
+/** The replicas that screens can open. */
+export const shownReplicas = (state: AppState): Replica[] =>
+  Object.values(state.replicas).filter(
+    (replica) => replica.shown && replica === replicaIn(state, replica.roundId),
+  );
+
 /** Rounds that are still being set up or played, last opened first. */
 export const openReplicas = (state: AppState): Replica[] =>
-  ownReplicas(state)
-    .filter((replica) => replica === replicaIn(state, replica.roundId))
-    .filter(({ shown }) => shown !== null && shown.status !== 'finished')
+  shownReplicas(state)
+    .filter(({ shown }) => shown?.status !== 'finished')
     .sort((a, b) => b.openedAt - a.openedAt);
 
 export const unsentCount = (state: AppState, roundId?: string): number =>

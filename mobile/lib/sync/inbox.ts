@@ -81,7 +81,8 @@ export class Inbox {
     const pending = this.unanswered();
     this.answered.clear();
     this.early.clear();
-    this.commit(revised(this.replica, { confirmed: null, pending, absence }));
+    const lastKnown = this.replica.confirmed ?? this.replica.lastKnown;
+    this.commit(revised(this.replica, { confirmed: null, pending, absence, lastKnown }));
   }
 
   private applyEvents(): void {

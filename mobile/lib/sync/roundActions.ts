@@ -9,7 +9,7 @@ import type { Round } from '@carryover/core/round/round';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { ApiError, isRefusal } from '../api/errors';
 import { actorIn, passFor } from '../session/session';
-import { ownReplicas, replicaIn } from '../store/selectors';
+import { ownReplicas, replicaIn, shownReplicas } from '../store/selectors';
 import type { Dispatcher } from './dispatcher';
 import type { Parts } from './parts';
 import { judge, type ReplicaId } from './replica';
@@ -43,6 +43,10 @@ export class RoundActions {
   /** The round as the screens show it now. */
   peekRound = (roundId: string): Round | null =>
     replicaIn(this.parts.store.getState(), roundId)?.shown ?? null;
+
+  /** Every round that this phone can open with no signal, finished ones too. */
+  cachedRounds = (): Round[] =>
+    shownReplicas(this.parts.store.getState()).flatMap(({ shown }) => shown ?? []);
 
   /** Judges the edit and shows it at once. Saving and sending follow. */
   submit = (roundId: string, edit: PlayerEdit): Submitted => {

@@ -56,7 +56,8 @@ function whyNotCounted({ card, players }: GameCard, hole: number, voice: Voice):
   const missing = unscoredOn(card, players, hole).map(({ playerId }) => nameOf(voice, playerId, 'you'));
   if (missing.length === 0) return 'Too few playing';
   if (missing.length === players.filter((player) => isInOn(card, player, hole)).length) return 'No scores';
-  const who = missing.length > MOST_NAMED ? `${missing[0]} and ${missing.length - 1} others` : listed(missing);
+  const who =
+    missing.length > MOST_NAMED ? `${missing[0]} and ${missing.length - 1} others` : listed(missing);
   return `${voice.finished ? 'No score for' : 'Waiting for'} ${who}`;
 }
 

@@ -1,5 +1,5 @@
 // The one way in which money is shown. Given its source, an amount is a button that opens its breakdown.
-import { formatSigned } from '@carryover/core/money/format';
+import { formatMoney, formatSigned } from '@carryover/core/money/format';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type TextStyle } from 'react-native';
 import { Tap } from '@/components/ui/Tap';
@@ -9,6 +9,8 @@ import { type AmountSource, openBreakdown, usePreloadedSheet } from './openBreak
 interface FigureProps {
   cents: number;
   size?: 'detail' | 'row' | 'figure' | 'display';
+  /** A payment is nobody's win or loss, so it has no sign or colour. */
+  isPayment?: boolean;
   style?: StyleProp<TextStyle>;
   testID?: string;
 }
@@ -22,20 +24,23 @@ interface AmountProps extends FigureProps {
 
 const toneOf = (cents: number): Tone => (cents > 0 ? 'win' : cents < 0 ? 'loss' : 'text');
 
-/** What a screen reader says for something that opens a breakdown. */
-export const breakdownLabel = (whose: string | undefined, cents: number): string =>
-  `${whose ? `${whose} ` : ''}${formatSigned(cents)}, show breakdown`;
+const written = (cents: number, isPayment?: boolean): string =>
+  isPayment ? formatMoney(cents) : formatSigned(cents);
 
-function Figure({ cents, size = 'figure', style, testID }: FigureProps): ReactElement {
+/** What a screen reader says for something that opens a breakdown. */
+export const breakdownLabel = (whose: string | undefined, cents: number, isPayment?: boolean): string =>
+  `${whose ? `${whose} ` : ''}${written(cents, isPayment)}, show breakdown`;
+
+function Figure({ cents, size = 'figure', isPayment, style, testID }: FigureProps): ReactElement {
   return (
     <Text
       testID={testID}
       variant={size}
-      tone={toneOf(cents)}
+      tone={isPayment ? 'text' : toneOf(cents)}
       numberOfLines={1}
       style={[styles.figure, style]}
     >
-      {formatSigned(cents)}
+      {written(cents, isPayment)}
     </Text>
   );
 }
@@ -43,7 +48,11 @@ function Figure({ cents, size = 'figure', style, testID }: FigureProps): ReactEl
 function TappableAmount({ of, label, ...figure }: AmountProps & { of: AmountSource }): ReactElement {
   usePreloadedSheet();
   return (
-    <Tap label={breakdownLabel(label, figure.cents)} onPress={() => openBreakdown(of)} style={styles.tap}>
+    <Tap
+      label={breakdownLabel(label, figure.cents, figure.isPayment)}
+      onPress={() => openBreakdown(of)}
+      style={styles.tap}
+    >
       <Figure {...figure} />
     </Tap>
   );

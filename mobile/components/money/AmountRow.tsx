@@ -7,21 +7,29 @@ interface AmountRowProps {
   title: string;
   detail?: string;
   cents: number;
+  isPayment?: boolean;
   isMine?: boolean;
   onPress: () => void;
 }
 
-export function AmountRow({ title, detail, cents, isMine, onPress }: AmountRowProps): ReactElement {
+export function AmountRow({
+  title,
+  detail,
+  cents,
+  isPayment,
+  isMine,
+  onPress,
+}: AmountRowProps): ReactElement {
   return (
     <Row
       title={title}
       detail={detail}
-      label={breakdownLabel(title, cents)}
+      label={breakdownLabel(title, cents, isPayment)}
       edge={isMine ? 'accent' : undefined}
       onPress={onPress}
       right={
         <>
-          <Amount cents={cents} />
+          <Amount cents={cents} isPayment={isPayment} />
           <Chevron />
         </>
       }

@@ -1,4 +1,5 @@
 // Every player's net, from the biggest winner down.
+import { byWinnings } from '@carryover/core/money/ending';
 import { netsOf } from '@carryover/core/money/ledger';
 import { foursomeNumbers } from '@carryover/core/round/access';
 import { displayNames } from '@carryover/core/round/names';
@@ -27,7 +28,7 @@ export function NetsList({ round, viewerId, onOpen = openBreakdown }: NetsListPr
   const nets = round.settlement?.nets ?? netsOf(round);
   const names = displayNames(round.players);
   const hasGroups = foursomeNumbers(round).length > 1;
-  const ranked = [...round.players].sort((one, other) => nets[other.playerId] - nets[one.playerId]);
+  const ranked = byWinnings(round.players, nets);
   return (
     <View testID="nets" style={styles.list}>
       {ranked.map((seat) => (

@@ -1,0 +1,38 @@
+// Who pays whom, with the reader's own payments first.
+import { whoPaysWhom } from '@carryover/core/money/ending';
+import type { Payment } from '@carryover/core/round/card';
+import type { Round } from '@carryover/core/round/round';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '@/components/ui/Card';
+import { space } from '@/lib/theme';
+import { AmountRow } from './AmountRow';
+import { openBreakdown } from './openBreakdown';
+
+interface PaymentsListProps {
+  round: Round;
+  payments: Payment[];
+  viewerId: string | null;
+}
+
+export function PaymentsList({ round, payments, viewerId }: PaymentsListProps): ReactElement {
+  if (payments.length === 0) return <Row title="All square" detail="Nobody owes anything." />;
+  const isMine = ({ from, to }: Payment): boolean => from === viewerId || to === viewerId;
+  const ordered = [...payments.filter(isMine), ...payments.filter((payment) => !isMine(payment))];
+  return (
+    <View testID="payments" style={styles.list}>
+      {ordered.map((payment) => (
+        <AmountRow
+          key={`${payment.from} ${payment.to}`}
+          title={whoPaysWhom(round, payment)}
+          cents={payment.cents}
+          isPayment
+          isMine={isMine(payment)}
+          onPress={() => openBreakdown({ roundId: round.id, playerId: payment.from, withPayments: true })}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: space.row } });

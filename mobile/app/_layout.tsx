@@ -1,12 +1,23 @@
-// The root of every screen.
+// The root of every screen. A guest's first page waits for all that this imports, so keep it light.
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { BreakdownHost } from '@/components/money/BreakdownHost';
 import { Frame } from '@/components/shell/Frame';
+import { Guard } from '@/components/shell/Guard';
+import { AppProvider } from '@/lib/store/AppProvider';
+
+export { Crashed as ErrorBoundary } from '@/components/shell/Crashed';
 
 export default function RootLayout(): ReactElement {
   return (
-    <Frame>
-      <Stack screenOptions={{ headerShown: false }} />
-    </Frame>
+    <AppProvider>
+      <Frame>
+        <Stack
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ route, children }) => <Guard route={route}>{children}</Guard>}
+        />
+        <BreakdownHost />
+      </Frame>
+    </AppProvider>
   );
 }

@@ -8,11 +8,13 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { COLUMN_WIDTH, restoreTheme, themedStyles, useColors, useThemeName } from '@/lib/theme';
 import { paintWindow } from '@/lib/theme/paintWindow';
 
+// Begun before the session is read, so that the first screen is drawn in the right theme.
+void restoreTheme();
+
 export function Frame({ children }: { children: ReactNode }): ReactElement {
   const name = useThemeName();
   const colors = useColors();
   const styles = useStyles();
-  useEffect(() => void restoreTheme(), []);
   useEffect(() => paintWindow(name), [name]);
   const navigationTheme = useMemo(() => {
     const base = name === 'dark' ? DarkTheme : DefaultTheme;

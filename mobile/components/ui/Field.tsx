@@ -10,6 +10,8 @@ export interface FieldProps extends TextInputProps {
   /** For a field whose column heading already says what it is. Screen readers still get the label. */
   hideLabel?: boolean;
   error?: string;
+  /** Marks a field too narrow for its error, which the caller shows under the line. */
+  invalid?: boolean;
   hint?: string;
   /** Makes the return key walk on, keeping the keyboard up: focus the next field here. */
   onNext?: () => void;
@@ -18,13 +20,14 @@ export interface FieldProps extends TextInputProps {
 }
 
 export function Field(props: FieldProps): ReactElement {
-  const { label, hideLabel, error, hint, onNext, containerStyle, style, onFocus, onBlur, ...rest } = props;
+  const { label, hideLabel, error, invalid = Boolean(error), hint, onNext, ...inputProps } = props;
+  const { containerStyle, style, onFocus, onBlur, ...rest } = inputProps;
   const styles = useStyles();
   const colors = useColors();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const described = {
-    'aria-invalid': Boolean(error),
+    'aria-invalid': invalid,
     'aria-describedby': error || hint ? noteId : undefined,
   };
   return (
@@ -56,7 +59,7 @@ export function Field(props: FieldProps): ReactElement {
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, focused && styles.focused, Boolean(error) && styles.invalid, style]}
+        style={[styles.input, focused && styles.focused, invalid && styles.invalid, style]}
       />
       {error ? <ErrorText id={noteId}>{error}</ErrorText> : null}
       {hint && !error ? (

@@ -1,0 +1,73 @@
+// A round's games and the seven to choose from, in New round, in the Lobby and during play.
+import { GAME_TYPES, GAMES } from '@carryover/core/games/index';
+import type { Game, GameType } from '@carryover/core/round/card';
+import type { Round } from '@carryover/core/round/round';
+import { type ReactElement, useState } from 'react';
+import { Row } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
+import { Empty } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { withDefaultLineup } from '@/lib/setup/lineup';
+import { newId } from '@/lib/sync/newId';
+import { GAME_FORMS } from './gameForms';
+import { GameRow } from './GameRow';
+import { type EditGames, GameSheet } from './GameSheet';
+
+/** A group that plays one game net usually plays them all so. */
+function newGame(type: GameType, round: Round): Game {
+  const { stakeCents, options } = GAME_FORMS[type];
+  const previous = round.games.at(-1);
+  const everyone = GAMES[type].spansFoursomes && round.status === 'setup';
+  const shared = { ...(everyone && { everyone }), ...(previous?.options.offLow && { offLow: true }) };
+  const game = { id: newId(), type, stake: stakeCents, playerIds: [], net: previous?.net ?? false };
+  return withDefaultLineup({ ...game, options: { ...options, ...shared } }, round);
+}
+
+function playerCount(type: GameType): string {
+  const { hasSides, minPlayers, maxPlayers } = GAMES[type];
+  if (hasSides) return '2 sides';
+  return `${minPlayers}${minPlayers === maxPlayers ? '' : `–${maxPlayers}`} players`;
+}
+
+interface GameSetupProps {
+  round: Round;
+  /** Left out, the games can only be read. */
+  onEdit?: EditGames;
+}
+
+export function GameSetup({ round, onEdit }: GameSetupProps): ReactElement {
+  const [opened, setOpened] = useState<Game | null>(null);
+  if (!onEdit && round.games.length === 0)
+    return <Empty message="No games in this round: it only keeps score." />;
+  return (
+    <>
+      {round.games.length > 0 && (
+        <Section label="In this round">
+          {round.games.map((game) => (
+            <GameRow key={game.id} round={round} game={game} onPress={onEdit && (() => setOpened(game))} />
+          ))}
+        </Section>
+      )}
+      {onEdit && (
+        <Section label="Add a game">
+          {GAME_TYPES.map((type) => (
+            <Row
+              key={type}
+              title={GAMES[type].title}
+              detail={`${GAMES[type].blurb} · ${playerCount(type)}`}
+              right={
+                <Text aria-hidden variant="heading" tone="accent">
+                  +
+                </Text>
+              }
+              onPress={() => setOpened(newGame(type, round))}
+            />
+          ))}
+        </Section>
+      )}
+      {onEdit && opened && (
+        <GameSheet round={round} opened={opened} onEdit={onEdit} onClose={() => setOpened(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+// Picks who is in a game and, where it has sides, who is on which.
+import { GAMES, lineupProblem } from '@carryover/core/games/index';
+import { foursomeNumbers } from '@carryover/core/round/access';
+import { shortNames } from '@carryover/core/round/names';
+import { playersOf } from '@carryover/core/round/readiness';
+import type { Seat } from '@carryover/core/round/round';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip, Chips } from '@/components/ui/Chip';
+import { Section } from '@/components/ui/Section';
+import { Segmented } from '@/components/ui/Segmented';
+import { ErrorText } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { Toggle } from '@/components/ui/Toggle';
+import { withDefaultLineup, withPlayerIn, withPlayerOut } from '@/lib/setup/lineup';
+import { space } from '@/lib/theme';
+import { type GamePartProps, withOptions } from './gameForms';
+
+export function Lineup({ round, game, onChange }: GamePartProps): ReactElement {
+  const { hasSides, spansFoursomes } = GAMES[game.type];
+  const groups = foursomeNumbers(round);
+  const [group, setGroup] = useState(playersOf(round.players, game).at(0)?.foursome ?? groups[0]);
+  const isIn = (seat: Seat): boolean => game.playerIds.includes(seat.playerId);
+  const nameOf = (seat: Seat): string => shortNames(round.players).get(seat.playerId) ?? seat.name;
+  const offered = round.players.filter((seat) => spansFoursomes || seat.foursome === group || isIn(seat));
+  const problem = lineupProblem(round.players, game);
+
+  const sidePicker = (seat: Seat): ReactElement => (
+    <View key={seat.playerId} style={styles.line}>
+      <Text variant="row" numberOfLines={2} style={styles.name}>
+        {nameOf(seat)}
+      </Text>
+      <Segmented<0 | 1 | null>
+        label={`${nameOf(seat)}’s side`}
+        value={([0, 1] as const).find((side) => game.sides?.[side].includes(seat.playerId)) ?? null}
+        options={[
+          { value: 0, title: 'Side 1', label: `${nameOf(seat)} on side 1` },
+          { value: 1, title: 'Side 2', label: `${nameOf(seat)} on side 2` },
+          { value: null, title: 'Out', label: `${nameOf(seat)} out` },
+        ]}
+        onChange={(side) =>
+          onChange(
+            side === null ? withPlayerOut(game, seat.playerId) : withPlayerIn(game, seat.playerId, side),
+          )
+        }
+        style={styles.sides}
+      />
+    </View>
+  );
+
+  const playerChip = (seat: Seat): ReactElement => (
+    <Chip
+      key={seat.playerId}
+      title={nameOf(seat)}
+      selected={isIn(seat)}
+      onPress={() => onChange((isIn(seat) ? withPlayerOut : withPlayerIn)(game, seat.playerId))}
+    />
+  );
+
+  return (
+    <Section label={hasSides ? 'Sides' : 'Players'}>
+      {!spansFoursomes && groups.length > 1 && (
+        <Chips>
+          {groups.map((foursome) => (
+            <Chip
+              key={foursome}
+              title={`Group ${foursome}`}
+              selected={foursome === group}
+              onPress={() => {
+                setGroup(foursome);
+                if (foursome !== group) onChange(withDefaultLineup(game, round, foursome));
+              }}
+            />
+          ))}
+        </Chips>
+      )}
+      {hasSides ? offered.map(sidePicker) : <Chips>{offered.map(playerChip)}</Chips>}
+      {problem && <ErrorText>{problem}</ErrorText>}
+      {spansFoursomes && round.status === 'setup' && (
+        <Toggle
+          label="Everyone"
+          detail="Whoever joins before Start is in"
+          value={game.options.everyone ?? false}
+          onChange={(everyone) =>
+            onChange(withOptions(everyone ? withDefaultLineup(game, round) : game, { everyone }))
+          }
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.row },
+  name: { flex: 1 },
+  sides: { flex: 2.2 },
+});

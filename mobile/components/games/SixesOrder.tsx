@@ -1,0 +1,53 @@
+// Who partners whom in each match of Sixes, and a way to change the order.
+import { sidesOn } from '@carryover/core/games/holePlay';
+import { playingOrder } from '@carryover/core/round/holes';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
+import { describeSides } from '@/lib/setup/lineup';
+import type { GamePartProps } from './gameForms';
+
+const MATCHES = [0, 1, 2];
+
+export function SixesOrder({ round, game, onChange }: GamePartProps): ReactElement | null {
+  const length = round.holes / MATCHES.length;
+  const card = { ...round, games: [game] };
+  const matches = MATCHES.flatMap((match) => {
+    const holes = playingOrder(round).slice(match * length, (match + 1) * length);
+    const sides = sidesOn(card, game, holes[0]);
+    return sides
+      ? { match, span: `Holes ${holes[0]}–${holes[length - 1]}`, sides: describeSides(round, sides) }
+      : [];
+  });
+  if (matches.length === 0) return null;
+
+  // The first player partners the others in turn, so swapping two of those swaps their matches.
+  function playEarlier(match: number): void {
+    const playerIds = [...game.playerIds];
+    [playerIds[match], playerIds[match + 1]] = [playerIds[match + 1], playerIds[match]];
+    onChange({ ...game, playerIds });
+  }
+
+  return (
+    <Section label="Partners">
+      {matches.map(({ match, span, sides }) => (
+        <Row
+          key={match}
+          title={sides}
+          detail={span}
+          right={
+            match > 0 && (
+              <Button
+                variant="link"
+                title="↑ Earlier"
+                label={`Play ${sides} earlier`}
+                onPress={() => playEarlier(match)}
+              />
+            )
+          }
+        />
+      ))}
+    </Section>
+  );
+}

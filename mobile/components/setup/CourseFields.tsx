@@ -1,0 +1,80 @@
+// A course's name, holes, pars and indexes.
+import type { Problem } from '@carryover/core/protocol/problem';
+import type { Layout } from '@carryover/core/round/holes';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { Field } from '@/components/ui/Field';
+import { Section } from '@/components/ui/Section';
+import { Segmented } from '@/components/ui/Segmented';
+import { Text } from '@/components/ui/Text';
+import { cellsOf, type CourseText, type Grid } from '@/lib/setup/courseText';
+import { HoleGrid } from './HoleGrid';
+
+export interface CourseChange {
+  courseName?: string;
+  layout?: Layout;
+  grid?: Grid;
+}
+
+interface CourseFieldsProps {
+  text: CourseText;
+  problem: Problem | null;
+  onChange: (change: CourseChange) => void;
+  /** Under the name. */
+  suggestions?: ReactNode;
+  gridNote?: string;
+}
+
+export function CourseFields({
+  text,
+  problem,
+  onChange,
+  suggestions,
+  gridNote,
+}: CourseFieldsProps): ReactElement {
+  const { holes, firstHole } = text;
+  const nameInput = useRef<TextInput>(null);
+  const nameProblem = problem?.field === 'courseName' ? problem : null;
+  useEffect(() => void (nameProblem && nameInput.current?.focus()), [nameProblem]);
+  const totalPar = cellsOf(text, 'par').reduce((sum, par) => sum + (Number(par) || 0), 0);
+  return (
+    <>
+      <Field
+        ref={nameInput}
+        label="Course name"
+        value={text.courseName}
+        error={nameProblem?.message}
+        autoCapitalize="words"
+        autoCorrect={false}
+        selectTextOnFocus
+        enterKeyHint="done"
+        onChangeText={(courseName) => onChange({ courseName })}
+      />
+      {suggestions}
+      <Section label="Holes">
+        <Segmented<Layout['holes']>
+          label="Number of holes"
+          value={holes}
+          options={[
+            { value: 18, title: '18 holes' },
+            { value: 9, title: '9 holes' },
+          ]}
+          onChange={(count) => onChange({ layout: { holes: count, firstHole } })}
+        />
+        <Segmented<Layout['firstHole']>
+          label="First hole"
+          value={firstHole}
+          options={[
+            { value: 1, title: 'From the 1st' },
+            { value: 10, title: 'From the 10th' },
+          ]}
+          onChange={(hole) => onChange({ layout: { holes, firstHole: hole } })}
+        />
+      </Section>
+      <Section label="Pars and indexes" right={<Text variant="row" tone="accent">{`Par ${totalPar}`}</Text>}>
+        {gridNote ? <Text variant="detail">{gridNote}</Text> : null}
+        <HoleGrid text={text} problem={problem} onChange={(grid) => onChange({ grid })} />
+      </Section>
+    </>
+  );
+}

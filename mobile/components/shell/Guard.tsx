@@ -1,0 +1,28 @@
+// The one check of who may see a screen. A visitor who may not is sent to sign in, and then back.
+import { Redirect, usePathname } from 'expo-router';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useHasGuestPass, useUser } from '@/lib/session/useSession';
+
+const OPEN_TO_ALL = /^(\(auth\)|join|invite|scan-qr|claim|\+not-found)(\/|$)/;
+
+interface GuardProps {
+  /** A route of the root stack. */
+  route: { name: string; params?: { id?: string } };
+  children: ReactNode;
+}
+
+export function Guard({ route, children }: GuardProps): ReactNode {
+  const signedIn = useUser() !== null;
+  const [beganSignedIn] = useState(signedIn);
+  const holdsPass = useHasGuestPass(route.params?.id ?? '');
+  const isGuestsRound = route.name.startsWith('round/') && holdsPass;
+  if (signedIn || isGuestsRound || OPEN_TO_ALL.test(route.name)) return children;
+  // Whoever signs in after a sign-out starts at Home, not on the last person's Profile.
+  return <ToSignIn comesBack={!(beganSignedIn && route.name === '(tabs)')} />;
+}
+
+function ToSignIn({ comesBack }: { comesBack: boolean }): ReactElement {
+  const pathname = usePathname();
+  const params = comesBack && pathname !== '/' ? { next: pathname } : {};
+  return <Redirect href={{ pathname: '/sign-in', params }} />;
+}

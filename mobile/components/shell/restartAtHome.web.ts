@@ -1,0 +1,2 @@
+// Loads the app afresh, which also fetches any screen whose download failed.
+export const restartAtHome = (): void => location.assign('/');

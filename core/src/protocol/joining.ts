@@ -1,6 +1,7 @@
 // Requests and replies for getting into a round.
 import type { Game } from '../round/card';
 import type { Round, RoundStatus, Seat } from '../round/round';
+import type { ErrorReply } from './problem';
 
 export type OpenSeat = Pick<Seat, 'playerId' | 'name' | 'foursome' | 'handicap'>;
 
@@ -50,7 +51,7 @@ export interface AdoptRequest {
   guestToken: string;
 }
 
-/** `POST /invites`: for a friend, or for a placeholder's seat in a round. */
+/** `POST /invites`: for a friend, or from the organizer for a placeholder's or a guest's seat. */
 export type InviteRequest = { channel: 'sms' | 'qr' } & (
   { name: string; phone: string } | { roundId: string; playerId: string }
 );
@@ -70,6 +71,15 @@ export interface InvitePreviewReply {
   invite: {
     name: string;
     invitedBy: string;
+    /** Null for a friend's invitation, and once the seat or its round is gone. */
     seat: { playerId: string; preview: JoinPreview } | null;
+    /** The seat's round has finished, and only its members are shown it. */
+    roundFinished: boolean;
   };
 }
+
+/** The element that the server paints on a link's page. Its `data-answer` holds a `FirstPaint`. */
+export const FIRST_PAINT_ID = 'first-paint';
+
+/** What the link's look-up answers a caller who has no token. */
+export type FirstPaint = { path: string } & ({ reply: PreviewReply | InvitePreviewReply } | ErrorReply);

@@ -1,0 +1,39 @@
+// The links and words of an invitation. The server's first paint and the app must agree on them.
+import { gameTitle } from '../games/index';
+import { formatMoney } from '../money/format';
+import type { JoinPreview } from '../protocol/joining';
+
+const GAMES_NAMED = 3;
+
+export const joinPath = (code: string): `/join/${string}` => `/join/${code}`;
+
+export const invitePath = (token: string): `/invite/${string}` => `/invite/${token}`;
+
+/** "18 holes · Skins $5 · Nassau $5" */
+export function roundLine({ holes, games }: Pick<JoinPreview, 'holes' | 'games'>): string {
+  const all = [...new Set(games.map((game) => `${gameTitle(game)} ${formatMoney(game.stake)}`))];
+  const more = all.length > GAMES_NAMED ? [`${all.length - GAMES_NAMED} more`] : [];
+  return [`${holes} holes`, ...all.slice(0, GAMES_NAMED), ...more].join(' · ');
+}
+
+/** The three lines at the top of an invitation's page. */
+export interface InvitationHeading {
+  lead: string;
+  title: string;
+  detail: string;
+}
+
+/** Without a round, it is an invitation to the app. */
+export const invitationHeading = (invitedBy: string, round?: JoinPreview): InvitationHeading => ({
+  lead: `${invitedBy} invited you to`,
+  title: round?.courseName ?? 'Carryover',
+  detail: round ? roundLine(round) : 'The golf scorecard that works out the side bets',
+});
+
+export const roundInvitation = (courseName: string, code: string, url: string): string =>
+  `Join the round at ${courseName} on Carryover. The code is ${code}, or tap ${url}`;
+
+export const personalInvitation = (name: string, url: string, courseName?: string): string =>
+  courseName === undefined
+    ? `${name}, I set you up on Carryover, which keeps our golf scores and bets: ${url}`
+    : `${name}, you're in the round at ${courseName}. Your card and bets are here: ${url}`;

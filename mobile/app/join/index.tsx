@@ -1,0 +1,1 @@
+export { JoinByCode as default } from '@/components/join/JoinByCode';

@@ -1,0 +1,1 @@
+export { ScanQr as default } from '@/components/join/ScanQr';

@@ -1,0 +1,28 @@
+// A QR code, black on white in either theme, as cameras read that best.
+import type { ReactElement, RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { radius } from '@/lib/theme';
+
+export interface QrPicture {
+  toDataURL(receive: (pngBase64: string) => void): void;
+}
+
+interface QrPlateProps {
+  url: string;
+  size: number;
+  label: string;
+  pictureRef?: RefObject<QrPicture | null>;
+}
+
+export function QrPlate({ url, size, label, pictureRef }: QrPlateProps): ReactElement {
+  return (
+    <View accessible role="img" aria-label={label} style={styles.plate}>
+      <QRCode value={url} size={size} quietZone={size / 8} getRef={pictureRef} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plate: { alignSelf: 'center', overflow: 'hidden', borderRadius: radius.card },
+});

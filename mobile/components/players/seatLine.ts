@@ -1,0 +1,20 @@
+// The line under a player's name.
+import type { Player } from '@carryover/core/round/card';
+import { ordinal } from '@carryover/core/round/holes';
+import type { Seat } from '@carryover/core/round/round';
+
+/** For someone looking for their own name: "Group 1 · handicap 22". */
+export const seatLine = ({ foursome, handicap }: Pick<Player, 'foursome' | 'handicap'>): string =>
+  `Group ${foursome}${handicap === null ? '' : ` · handicap ${handicap}`}`;
+
+/** For the roster, which is already set out by group. */
+export const rosterLine = (seat: Seat, organizerId: string): string =>
+  [
+    seat.handicap === null ? 'No handicap' : `Handicap ${seat.handicap}`,
+    seat.userId === organizerId && 'Organizer',
+    seat.kind === 'guest' && 'Guest',
+    seat.fromHole && `from the ${ordinal(seat.fromHole)}`,
+    seat.leftAfter && `left after the ${ordinal(seat.leftAfter)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');

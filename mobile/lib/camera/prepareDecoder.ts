@@ -1,0 +1,3 @@
+// A phone's camera reads QR codes by itself.
+
+export async function prepareDecoder(): Promise<void> {}

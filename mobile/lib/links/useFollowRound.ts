@@ -1,0 +1,24 @@
+// Moves this phone on when its round starts or ends, and notes the code that leads back to it.
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import type { ViewedRound } from '@/lib/round/viewer';
+import { roundPath } from './paths';
+import { rememberWayBack } from './wayBack';
+
+export function useFollowRound(viewed: ViewedRound | null): void {
+  const { id: roundId, status, joinCode: code } = viewed?.round ?? {};
+  const playerId = viewed?.viewer.seat?.playerId;
+  const focused = useIsFocused();
+  const followed = useRef({ roundId, status });
+
+  useEffect(() => {
+    if (!focused || !roundId) return;
+    const last = followed.current;
+    followed.current = { roundId, status };
+    if (last.roundId === roundId && last.status !== status) router.dismissTo(roundPath(roundId, status));
+  }, [focused, roundId, status]);
+
+  useEffect(() => {
+    if (roundId && code) void rememberWayBack({ roundId, code, playerId });
+  }, [roundId, code, playerId]);
+}

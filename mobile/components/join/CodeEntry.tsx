@@ -24,7 +24,8 @@ export function CodeEntry({ label, autoFocus }: { label: string; autoFocus?: boo
   const lookUp = useMutation({
     mutationFn: (link: JoinLink) => queries.fetchQuery({ ...arrivalQuery(link, userId), staleTime: 0 }),
   });
-  const open = (link: JoinLink): void => lookUp.mutate(link, { onSuccess: () => router.replace(pathOf(link)) });
+  const open = (link: JoinLink): void =>
+    lookUp.mutate(link, { onSuccess: () => router.replace(pathOf(link)) });
 
   function onChangeText(typed: string): void {
     const link = linkInText(typed);

@@ -15,7 +15,10 @@ export function FriendInvitation({ token, invite }: InvitePreviewReply & { token
   const { name, invitedBy, roundFinished } = invite;
   const user = useUser();
   return (
-    <InvitationScreen heading={invitationHeading(invitedBy)} foot={<OpenInApp link={{ inviteToken: token }} />}>
+    <InvitationScreen
+      heading={invitationHeading(invitedBy)}
+      foot={<OpenInApp link={{ inviteToken: token }} />}
+    >
       <Text variant="heading" heading={2} center>
         {roundFinished ? PROBLEMS.roundFinished.message : `Welcome, ${name}`}
       </Text>
@@ -32,7 +35,10 @@ export function FriendInvitation({ token, invite }: InvitePreviewReply & { token
         </>
       ) : (
         <>
-          <Button title="Sign up →" onPress={() => router.push(detour('/sign-up', { name, invite: token }))} />
+          <Button
+            title="Sign up →"
+            onPress={() => router.push(detour('/sign-up', { name, invite: token }))}
+          />
           <Button
             variant="link"
             title="I already have an account"

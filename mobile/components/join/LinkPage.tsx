@@ -21,7 +21,11 @@ function Arriving({ link }: { link: JoinLink }): ReactElement {
   if (!arrival) {
     return (
       <Screen title="Join a round">
-        {error ? <Retry message={problemOf(error).message} busy={isFetching} onRetry={refetch} /> : <Loading />}
+        {error ? (
+          <Retry message={problemOf(error).message} busy={isFetching} onRetry={refetch} />
+        ) : (
+          <Loading />
+        )}
       </Screen>
     );
   }

@@ -1,5 +1,5 @@
 // A QR code, black on white in either theme, as cameras read that best.
-import type { ReactElement, RefObject } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { radius } from '@/lib/theme';
@@ -12,13 +12,13 @@ interface QrPlateProps {
   url: string;
   size: number;
   label: string;
-  pictureRef?: RefObject<QrPicture | null>;
+  onPicture?: (picture: QrPicture | null) => void;
 }
 
-export function QrPlate({ url, size, label, pictureRef }: QrPlateProps): ReactElement {
+export function QrPlate({ url, size, label, onPicture }: QrPlateProps): ReactElement {
   return (
     <View accessible role="img" aria-label={label} style={styles.plate}>
-      <QRCode value={url} size={size} quietZone={size / 8} getRef={pictureRef} />
+      <QRCode value={url} size={size} quietZone={size / 8} getRef={onPicture} />
     </View>
   );
 }

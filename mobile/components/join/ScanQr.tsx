@@ -53,7 +53,9 @@ export function ScanQr(): ReactElement {
             <View style={styles.target} />
           </View>
           {sawOther ? (
-            <ErrorText>That QR code is not a Carryover round. Scan the one in the organizer’s lobby.</ErrorText>
+            <ErrorText>
+              That QR code is not a Carryover round. Scan the one in the organizer’s lobby.
+            </ErrorText>
           ) : (
             <Text variant="detail">Point at the QR code on the organizer’s phone.</Text>
           )}

@@ -67,7 +67,10 @@ export function MissingRound({ roundId, reason }: MissingRoundProps): ReactEleme
       {reason === 'loading' && <Loading label="Loading the round" />}
       {reason === 'notMember' && <NotAMember roundId={roundId} />}
       {reason === 'unreachable' && (
-        <Empty title="No signal" message="This round isn’t on this phone yet. It will open once you’re connected.">
+        <Empty
+          title="No signal"
+          message="This round isn’t on this phone yet. It will open once you’re connected."
+        >
           <Button variant="tinted" title="Retry" onPress={() => refreshRound(roundId)} />
         </Empty>
       )}

@@ -15,8 +15,7 @@ export const isFinal = (error: unknown): boolean =>
   isRefusal(error) && error.status !== 429 && (error.status ?? 0) < 500;
 
 export const joiningApi = {
-  previewCode: (code: string): Promise<PreviewReply> =>
-    request('GET', `/codes/${encodeURIComponent(code)}`),
+  previewCode: (code: string): Promise<PreviewReply> => request('GET', `/codes/${encodeURIComponent(code)}`),
 
   previewInvite: (token: string): Promise<InvitePreviewReply> =>
     request('GET', `/invites/${encodeURIComponent(token)}`),

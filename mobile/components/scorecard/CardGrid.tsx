@@ -1,0 +1,239 @@
+// One foursome's card. Holes run down the page, which leaves every cell wide enough for a thumb.
+import { cardHandicap, strokeDots } from '@carryover/core/games/dots';
+import { nameOf, type Voice } from '@carryover/core/games/voice';
+import type { Card, Player, Strokes } from '@carryover/core/round/card';
+import { indexOf, isInOn, parOf, strokesOn } from '@carryover/core/round/holes';
+import { formatToPar, tally } from '@carryover/core/round/scoring';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import type { CellId } from '@/lib/scoring/news';
+import { space, TAP_SIZE, themedStyles } from '@/lib/theme';
+import { ScoreMark } from './ScoreMark';
+
+export interface GridProps {
+  card: Card;
+  players: readonly Player[];
+  voice: Voice;
+}
+
+interface CellProps extends CellId {
+  name: string;
+  strokes: Strokes;
+  par: number;
+  dots: number;
+  selected: boolean;
+  onFix?: (cell: CellId) => void;
+}
+
+const Cell = memo(function Cell(props: CellProps): ReactElement {
+  const { playerId, hole, name, strokes, par, dots, selected, onFix } = props;
+  const styles = useStyles();
+  const net = strokes !== null && dots > 0 ? strokes - dots : null;
+  const label = `${name}, hole ${hole}: ${strokes ?? 'no score'}${net === null ? '' : `, net ${net}`}`;
+  const content = (
+    <>
+      <ScoreMark small testID={`cell-${playerId}-${hole}`} strokes={strokes} par={par} />
+      {dots > 0 && (
+        <View style={styles.corner}>
+          <Text tone="accent" maxFontSizeMultiplier={1} style={styles.dots}>
+            {'●'.repeat(dots)}
+          </Text>
+          <Text variant="detail" maxFontSizeMultiplier={1.2} style={styles.net}>
+            {net}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+  return onFix ? (
+    <Tap
+      label={label}
+      onPress={() => onFix({ playerId, hole })}
+      style={[styles.cell, selected && styles.selected]}
+    >
+      {content}
+    </Tap>
+  ) : (
+    <View accessible role="img" aria-label={label} style={styles.cell}>
+      {content}
+    </View>
+  );
+});
+
+/** The names, each over their round so far. */
+export function NameRow({ card, players, voice }: GridProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, styles.names]}>
+      <View style={styles.hole}>
+        <Text variant="label" maxFontSizeMultiplier={1.2}>
+          Hole
+        </Text>
+      </View>
+      {players.map((player) => {
+        const { thru, toPar } = tally(card, player);
+        return (
+          <View key={player.playerId} style={styles.cell}>
+            <Text variant="row" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
+              {nameOf(voice, player.playerId, 'You')}
+            </Text>
+            <Text variant="detail" maxFontSizeMultiplier={1.2}>
+              {thru === 0 ? '—' : formatToPar(toPar)}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+interface HoleRowProps extends GridProps {
+  hole: number;
+  isCurrent: boolean;
+  fixing: CellId | null;
+  onFix?: (cell: CellId) => void;
+  onGoTo: (hole: number) => void;
+}
+
+export function HoleRow({
+  card,
+  players,
+  voice,
+  hole,
+  isCurrent,
+  fixing,
+  onFix,
+  onGoTo,
+}: HoleRowProps): ReactElement {
+  const styles = useStyles();
+  const [par, index] = [parOf(card, hole), indexOf(card, hole)];
+  return (
+    <View style={[styles.row, isCurrent && styles.current]}>
+      <Tap
+        label={`Go to hole ${hole}, par ${par}, index ${index}`}
+        onPress={() => onGoTo(hole)}
+        style={styles.hole}
+      >
+        <Text
+          variant="figure"
+          tone={isCurrent ? 'accent' : 'text'}
+          maxFontSizeMultiplier={1.2}
+          style={styles.number}
+        >
+          {hole}
+        </Text>
+        <Text variant="detail" maxFontSizeMultiplier={1.1} style={styles.facts}>
+          Par {par}
+          {'\n'}Index {index}
+        </Text>
+      </Tap>
+      {players.map((player) => {
+        const { playerId } = player;
+        return isInOn(card, player, hole) ? (
+          <Cell
+            key={playerId}
+            {...{ playerId, hole, par, onFix }}
+            name={nameOf(voice, playerId, 'You')}
+            strokes={strokesOn(card, playerId, hole)}
+            dots={strokeDots(card, playerId, hole)}
+            selected={fixing?.playerId === playerId && fixing.hole === hole}
+          />
+        ) : (
+          <View key={playerId} style={[styles.cell, styles.absent]} />
+        );
+      })}
+    </View>
+  );
+}
+
+interface TotalRowProps extends GridProps {
+  title: string;
+  holes: readonly number[];
+}
+
+/** Gross, with net beneath it if anyone on this card gets strokes. */
+export function TotalRow({ card, players, voice, title, holes }: TotalRowProps): ReactElement {
+  const styles = useStyles();
+  const hasNet = players.some(({ playerId }) => cardHandicap(card, playerId) > 0);
+  return (
+    <View style={[styles.row, styles.total]}>
+      <View style={[styles.hole, styles.stacked]}>
+        <Text variant="label" tone="accent" maxFontSizeMultiplier={1.2}>
+          {title}
+        </Text>
+        <Text variant="detail" maxFontSizeMultiplier={1.2} style={styles.facts}>
+          Par {holes.reduce((sum, hole) => sum + parOf(card, hole), 0)}
+        </Text>
+      </View>
+      {players.map((player) => {
+        const { playerId } = player;
+        const { thru, strokes } = tally(card, player, holes);
+        const net = tally(card, player, holes, (hole) => strokeDots(card, playerId, hole)).strokes;
+        const shown = thru === 0 ? 'no scores' : `${strokes}${hasNet ? `, net ${net}` : ''}`;
+        return (
+          <View
+            key={playerId}
+            accessible
+            role="img"
+            aria-label={`${nameOf(voice, playerId, 'You')}, ${title}: ${shown}`}
+            style={styles.cell}
+          >
+            <Text variant="figure" tone={thru === 0 ? 'faint' : 'text'} maxFontSizeMultiplier={1.2}>
+              {thru === 0 ? '—' : strokes}
+            </Text>
+            {hasNet && thru > 0 && (
+              <Text variant="detail" maxFontSizeMultiplier={1.2} style={styles.facts}>
+                net {net}
+              </Text>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  names: { borderTopWidth: 1, borderBottomColor: colors.outline, backgroundColor: colors.bar },
+  current: { backgroundColor: colors.tint },
+  total: { minHeight: 52, borderBottomColor: colors.outline, backgroundColor: colors.raised },
+  hole: {
+    width: 96,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    paddingLeft: space.md,
+  },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start', justifyContent: 'center' },
+  number: { minWidth: 29, fontSize: 20 },
+  facts: { fontSize: 11, lineHeight: 14 },
+  cell: {
+    flex: 1,
+    minHeight: TAP_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderLeftWidth: 1,
+    borderColor: colors.hairline,
+  },
+  selected: { outlineWidth: 2, outlineOffset: -2, outlineStyle: 'solid', outlineColor: colors.accent },
+  absent: { backgroundColor: colors.page },
+  name: { maxWidth: '100%', paddingHorizontal: 2, fontSize: 14 },
+  corner: {
+    position: 'absolute',
+    top: 3,
+    bottom: 2,
+    right: 3,
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+  dots: { fontSize: 7, lineHeight: 9 },
+  net: { fontSize: 11, lineHeight: 13 },
+}));

@@ -1,0 +1,69 @@
+// A moment's applause for a birdie or better. Taps pass through it.
+import { nameOf, type Voice } from '@carryover/core/games/voice';
+import type { Card } from '@carryover/core/round/card';
+import { parOf, strokesOn } from '@carryover/core/round/holes';
+import { scoreName } from '@carryover/core/round/scoring';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import type { CellId } from '@/lib/scoring/news';
+import { radius, space, themedStyles } from '@/lib/theme';
+import { reducedMotion } from '@/lib/theme/motion';
+import { Fleeting } from './Fleeting';
+
+const SHOWN_MS = 1300;
+
+interface FlourishProps {
+  card: Card;
+  feat: CellId | undefined;
+  hidden: boolean;
+  voice: Voice;
+}
+
+export function Flourish({ card, feat, voice, hidden }: FlourishProps): ReactElement | null {
+  const styles = useStyles();
+  const [applauded, setApplauded] = useState(feat);
+  useEffect(() => {
+    const timer = setTimeout(() => setApplauded(feat), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [feat]);
+  if (hidden || !feat || feat === applauded || !(feat.playerId in card.scores)) return null;
+  const { playerId, hole } = feat;
+  const strokes = strokesOn(card, playerId, hole);
+  const par = parOf(card, hole);
+  if (strokes === null || strokes >= par) return null;
+  return (
+    <View testID="flourish" aria-hidden style={[StyleSheet.absoluteFill, styles.stage]}>
+      <Fleeting key={`${hole} ${playerId}`} ms={SHOWN_MS} still={reducedMotion.get()}>
+        <View style={styles.plate}>
+          <View style={styles.diamond} />
+          <Text variant="figure" tone="accent" style={styles.feat}>
+            {scoreName(strokes, par)}
+          </Text>
+          <Text variant="row" numberOfLines={1} style={styles.name}>
+            {nameOf(voice, playerId, 'You')}
+          </Text>
+          <View style={styles.diamond} />
+        </View>
+      </Fleeting>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  stage: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  plate: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 40,
+    paddingHorizontal: space.section,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    backgroundColor: colors.tint,
+  },
+  diamond: { width: 7, height: 7, backgroundColor: colors.accent, transform: [{ rotate: '45deg' }] },
+  feat: { fontStyle: 'italic', textTransform: 'capitalize' },
+  name: { maxWidth: 120 },
+}));

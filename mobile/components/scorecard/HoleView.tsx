@@ -1,0 +1,106 @@
+// The upper part of the Scorecard: the hole, what is riding on it, and the players.
+import type { Voice } from '@carryover/core/games/voice';
+import { ridingOn } from '@carryover/core/money/holeWords';
+import { seatsIn } from '@carryover/core/round/access';
+import { indexOf, isComplete, parOf, positionOf } from '@carryover/core/round/holes';
+import { type ReactElement, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { playersOn } from '@/lib/scoring/cursor';
+import { alertWords, resultWords } from '@/lib/scoring/notice';
+import { playerLine } from '@/lib/scoring/playerLines';
+import type { Scorekeeper, Scoring } from '@/lib/scoring/scorekeeper';
+import { space } from '@/lib/theme';
+import { CardChooser } from './CardChooser';
+import { useIsRoomy } from './dockSize';
+import { Flourish } from './Flourish';
+import { HoleBar } from './HoleBar';
+import { openEnding } from './OnwardPanel';
+import { PlayerRow } from './PlayerRow';
+import { RidingLine } from './RidingLine';
+import { Swipeable } from './Swipeable';
+import { useKeyPress } from './useKeyPress';
+
+export interface PartProps {
+  keeper: Scorekeeper;
+  scoring: Scoring;
+  voice: Voice;
+  editable: boolean;
+  onOpenHole: (hole: number) => void;
+}
+
+function betWords({ round, cursor }: Scoring, voice: Voice): string {
+  const { foursome, hole } = cursor;
+  const result = isComplete(round, seatsIn(round, foursome), hole) && resultWords(round, cursor, voice);
+  if (result) return `Hole ${hole}: ${result}`;
+  const lines = ridingOn(round, foursome, hole, voice.viewerId);
+  return lines.map(({ text }) => text).join(' · ') || 'Nothing riding on this hole';
+}
+
+export function HoleView({ keeper, scoring, voice, editable, onOpenHole }: PartProps): ReactElement {
+  const { round, cursor, alert, feat } = scoring;
+  const { foursome, hole } = cursor;
+  const { id, status } = round;
+  const seats = seatsIn(round, foursome);
+  const isRoomy = useIsRoomy();
+  const [choosingCard, setChoosingCard] = useState(false);
+  const chooseCard = useCallback(() => setChoosingCard(true), [setChoosingCard]);
+  const finish = useCallback(() => openEnding({ id, status }), [id, status]);
+
+  useKeyPress((key) => {
+    if (key === 'ArrowLeft' || key === 'ArrowRight') keeper.turn(key === 'ArrowLeft' ? -1 : 1);
+    else if (editable && (key === 'ArrowUp' || key === 'ArrowDown')) {
+      const players = playersOn(round, cursor);
+      const at = players.findIndex((playerId) => playerId === cursor.playerId);
+      const next = players.at(key === 'ArrowUp' ? Math.max(at, 0) - 1 : (at + 1) % players.length);
+      if (next !== undefined) keeper.select(next);
+    } else return false;
+    return true;
+  });
+
+  return (
+    <>
+      <Swipeable onTurn={keeper.turn} style={styles.hole}>
+        <HoleBar
+          keeper={keeper}
+          hole={hole}
+          par={parOf(round, hole)}
+          index={indexOf(round, hole)}
+          isFirst={positionOf(round, hole) === 0}
+          isLast={positionOf(round, hole) === round.holes - 1}
+          foursome={seats.length < round.players.length ? foursome : undefined}
+          onChooseCard={chooseCard}
+          onFinish={finish}
+        />
+        <View>
+          <RidingLine
+            hole={hole}
+            text={betWords(scoring, voice)}
+            alert={alert && alertWords(round, alert, voice)}
+            lines={isRoomy || seats.length < 4 ? 3 : 2}
+            onOpen={onOpenHole}
+          />
+          {/* An alert has the same place, and matters more. */}
+          <Flourish card={round} feat={feat} voice={voice} hidden={alert !== null} />
+        </View>
+        <View style={[styles.players, isRoomy && styles.spaced]}>
+          {seats.map((seat) => (
+            <PlayerRow
+              key={seat.playerId}
+              {...playerLine(round, seat, hole, voice)}
+              keeper={keeper}
+              editable={editable}
+              selected={editable && seat.playerId === cursor.playerId}
+            />
+          ))}
+        </View>
+      </Swipeable>
+      {choosingCard && <CardChooser round={round} keeper={keeper} onClose={() => setChoosingCard(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hole: { flexGrow: 1, userSelect: 'none' },
+  players: { flexGrow: 1, gap: space.xs },
+  spaced: { gap: space.row },
+});

@@ -1,0 +1,158 @@
+// Twelve keys under the thumb. They keep their places whatever they show.
+import { formatMoney, formatSigned } from '@carryover/core/money/format';
+import type { Strokes } from '@carryover/core/round/card';
+import { netDoubleBogey, pickUpScore, scoreName } from '@carryover/core/round/scoring';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/lib/theme';
+import { CAPTION_HEIGHT, KEY_GAP, useKeyHeight } from './dockSize';
+import { Key, type KeyProps } from './Key';
+import { useKeyPress } from './useKeyPress';
+import { useSteadyHandler } from './useSteadyHandler';
+
+const LOW = [1, 2, 3, 4, 5, 6];
+const HIGH = [10, 11, 12, 13, 14, 15];
+const MIDDLE = [7, 8, 9];
+
+type KeyId = number | 'more' | 'pick-up' | 'clear';
+
+/** After 0 has opened the high scores, 0 to 5 give 10 to 15. */
+const KEYBOARD: Partial<Record<string, KeyId>> = {
+  0: 'more',
+  p: 'pick-up',
+  backspace: 'clear',
+  delete: 'clear',
+};
+
+interface KeypadProps {
+  /** "Cy's strokes" */
+  caption: string;
+  par: number;
+  dots: number;
+  strokes: Strokes;
+  /** What a score would win or cost the player, where that is known. */
+  stakeOf?: ((strokes: number) => number) | null;
+  onEnter: (strokes: number) => void;
+  onPickUp: () => void;
+  onClear: () => void;
+}
+
+type Wording = Pick<KeyProps<KeyId>, 'hint' | 'hintTone' | 'label'>;
+
+function wording(label: string, hint: string, cents: number | undefined): Wording {
+  if (cents === undefined) return { label, hint };
+  const spoken = cents === 0 ? 'no money' : `${cents > 0 ? 'wins' : 'costs'} ${formatMoney(Math.abs(cents))}`;
+  const hintTone = cents === 0 ? 'secondary' : cents > 0 ? 'win' : 'loss';
+  return { label: `${label}, ${spoken}`, hint: formatSigned(cents), hintTone };
+}
+
+export function Keypad({
+  caption,
+  par,
+  dots,
+  strokes,
+  stakeOf,
+  onEnter,
+  onPickUp,
+  onClear,
+}: KeypadProps): ReactElement {
+  const [high, setHigh] = useState(false);
+  const row = [styles.row, { height: useKeyHeight() }];
+  const top = high ? HIGH : LOW;
+  const pickUp = pickUpScore(par);
+  const stakes = new Map(
+    stakeOf && [...new Set([...top, ...MIDDLE, pickUp])].map((each) => [each, stakeOf(each)]),
+  );
+  if ([...stakes.values()].every((cents) => cents === 0)) stakes.clear();
+
+  const press = useSteadyHandler((id: KeyId) => {
+    setHigh(id === 'more' && !high);
+    if (id === 'pick-up') onPickUp();
+    else if (id === 'clear') onClear();
+    else if (id !== 'more') onEnter(id);
+  });
+
+  useKeyPress((key) => {
+    const digit = /^\d$/.test(key) ? Number(key) : undefined;
+    const id =
+      high && digit !== undefined && digit <= 5 ? 10 + digit : (KEYBOARD[key.toLowerCase()] ?? digit);
+    if (id !== undefined) press(id);
+    return id !== undefined;
+  });
+
+  const digitKey = (digit: number): ReactElement => {
+    const name = scoreName(digit, par);
+    return (
+      <Key<KeyId>
+        key={digit}
+        id={digit}
+        face={String(digit)}
+        look={digit === par ? 'tinted' : 'plain'}
+        onPress={press}
+        {...wording(`${digit}, ${name}`, name, stakes.get(digit))}
+      />
+    );
+  };
+  const mostThatCounts = `net double bogey ${netDoubleBogey(par, dots)}`;
+  return (
+    <View testID="keypad" role="group" aria-label={caption}>
+      <View style={styles.caption}>
+        <Text
+          testID="keypad-caption"
+          variant="label"
+          tone="accent"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={styles.whose}
+        >
+          {caption}
+        </Text>
+        <Text variant="detail" maxFontSizeMultiplier={1.2} style={styles.aside}>
+          Pick up {pickUp} · {mostThatCounts}
+        </Text>
+      </View>
+      <View style={row}>{top.map(digitKey)}</View>
+      <View style={[row, styles.second]}>
+        {MIDDLE.map(digitKey)}
+        <Key<KeyId>
+          id="more"
+          worded
+          face={high ? '1–6' : '10+'}
+          hint={high ? 'back' : 'more'}
+          label={high ? '1–6, back to low scores' : '10+, more scores'}
+          onPress={press}
+        />
+        <Key<KeyId>
+          id="pick-up"
+          worded
+          face="Pick up"
+          onPress={press}
+          {...wording(`Pick up, ${pickUp}, ${mostThatCounts}`, `for ${pickUp}`, stakes.get(pickUp))}
+        />
+        <Key<KeyId>
+          id="clear"
+          worded
+          face="Clear"
+          label="Clear"
+          disabled={strokes === null}
+          onPress={press}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: {
+    height: CAPTION_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.row,
+    paddingHorizontal: 2,
+  },
+  whose: { flex: 1 },
+  aside: { fontSize: 11 },
+  row: { flexDirection: 'row', gap: KEY_GAP },
+  second: { marginTop: KEY_GAP },
+});

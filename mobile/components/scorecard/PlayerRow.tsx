@@ -1,0 +1,131 @@
+// One player on the hole that is showing. The row selects them for the keypad; the steppers work by themselves.
+import { countOf } from '@carryover/core/money/countOf';
+import { LIMITS } from '@carryover/core/round/limits';
+import { scoreName } from '@carryover/core/round/scoring';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import type { PlayerLine } from '@/lib/scoring/playerLines';
+import type { Scorekeeper } from '@/lib/scoring/scorekeeper';
+import { radius, space, TAP_SIZE, themedStyles } from '@/lib/theme';
+import { ScoreMark } from './ScoreMark';
+
+interface StepperProps {
+  keeper: Scorekeeper;
+  playerId: string;
+  name: string;
+  by: 1 | -1;
+  disabled: boolean;
+}
+
+const Stepper = memo(function Stepper({ keeper, playerId, name, by, disabled }: StepperProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tap
+      testID={`${by > 0 ? 'more' : 'fewer'}-${playerId}`}
+      label={`${name}: one stroke ${by > 0 ? 'more' : 'fewer'}`}
+      disabled={disabled}
+      onPress={() => keeper.nudge(playerId, by)}
+      style={styles.stepper}
+    >
+      <View style={styles.stepperFace}>
+        <View style={styles.bar} />
+        {by > 0 && <View style={[styles.bar, styles.upright]} />}
+      </View>
+    </Tap>
+  );
+});
+
+interface PlayerRowProps extends PlayerLine {
+  keeper: Scorekeeper;
+  selected: boolean;
+  editable: boolean;
+}
+
+export const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactElement {
+  const { keeper, playerId, name, isIn, strokes, par, dots, detail, partners, selected } = props;
+  const styles = useStyles();
+  const editable = props.editable && isIn;
+  const spoken = [
+    name,
+    isIn && (strokes === null ? 'no score' : `${strokes}, ${scoreName(strokes, par)}`),
+    dots > 0 && `gets ${countOf(dots, 'stroke')}`,
+    detail,
+    partners,
+  ];
+  const label = spoken.filter(Boolean).join(', ');
+  const stepper = { keeper, playerId, name };
+  return (
+    <View
+      testID={`row-${playerId}`}
+      style={[styles.row, !isIn && styles.absent, selected && styles.selected]}
+      {...(!editable && { accessible: true, role: 'group', 'aria-label': label })}
+    >
+      {editable && (
+        <Tap
+          testID={`player-${playerId}`}
+          label={selected ? `${label}, selected` : label}
+          onPress={() => keeper.select(playerId)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <View aria-hidden={editable} style={styles.words}>
+        <Text variant="row" tone={isIn ? 'text' : 'faint'} numberOfLines={1} style={styles.name}>
+          {name}
+          {dots > 0 && (
+            <Text testID={`dots-${playerId}`} variant="detail" tone="accent">
+              {` ${'●'.repeat(dots)}`}
+            </Text>
+          )}
+          {partners !== '' && <Text variant="detail" style={styles.partners}>{`  ${partners}`}</Text>}
+        </Text>
+        <Text variant="detail" numberOfLines={1}>
+          {detail}
+        </Text>
+      </View>
+      {editable && <Stepper {...stepper} by={-1} disabled={strokes === 1} />}
+      {isIn && (
+        <View aria-hidden={editable} style={styles.score}>
+          <ScoreMark testID={`score-${playerId}`} strokes={strokes} par={par} />
+        </View>
+      )}
+      {editable && <Stepper {...stepper} by={1} disabled={strokes === LIMITS.maxStrokes} />}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexGrow: 1,
+    minHeight: 48,
+    maxHeight: 76,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  absent: { backgroundColor: colors.page, borderStyle: 'dashed' },
+  selected: { borderColor: colors.accent, backgroundColor: colors.tint },
+  words: { flex: 1, pointerEvents: 'none' },
+  name: { fontSize: 16 },
+  partners: { fontSize: 12, fontWeight: '400' },
+  score: { paddingHorizontal: space.xs, pointerEvents: 'none' },
+  stepper: { width: TAP_SIZE, alignSelf: 'stretch', alignItems: 'center' },
+  stepperFace: {
+    width: 38,
+    height: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 10,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.raised,
+  },
+  bar: { width: 14, height: 2, borderRadius: 1, backgroundColor: colors.accent },
+  upright: { position: 'absolute', width: 2, height: 14 },
+}));

@@ -1,0 +1,93 @@
+// The Scorecard. The keypad is pinned to the foot of the screen, and the rest scrolls only if it must.
+import { router, useIsFocused } from 'expo-router';
+import { memo, type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MoneyStrip } from '@/components/money/MoneyStrip';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { useScreenAwake } from '@/lib/keepAwake';
+import { voiceOf } from '@/lib/scoring/naming';
+import { mayScore } from '@/lib/scoring/places';
+import type { Scorekeeper } from '@/lib/scoring/scorekeeper';
+import { useSignal } from '@/lib/signal';
+import { space } from '@/lib/theme';
+import { Dock } from './Dock';
+import { HoleSheet } from './HoleSheet';
+import { HoleView } from './HoleView';
+import { ThemeSwitch } from './ThemeSwitch';
+
+/** In a window shorter than this a pinned keypad would leave no room for the players. */
+const PINNED_FROM = 460;
+
+function Board({ keeper }: { keeper: Scorekeeper }): ReactElement {
+  const scoring = useSignal(keeper.state);
+  const { round, cursor } = scoring;
+  const [openHole, setOpenHole] = useState<number | null>(null);
+  const isPinned = useWindowDimensions().height >= PINNED_FROM;
+  const voice = voiceOf(round, keeper.actorId);
+  const editable = mayScore(round, keeper.actorId, cursor.foursome);
+  const parts = { keeper, scoring, voice, editable, onOpenHole: setOpenHole };
+  return (
+    <>
+      <ScrollView testID="scorecard-scroll" alwaysBounceVertical={false} contentContainerStyle={styles.grow}>
+        <View style={styles.upper}>
+          <MoneyStrip foursome={cursor.foursome} />
+          <HoleView {...parts} />
+        </View>
+        {!isPinned && <Dock {...parts} />}
+      </ScrollView>
+      {isPinned && <Dock {...parts} />}
+      {openHole !== null && (
+        <HoleSheet
+          round={round}
+          place={{ foursome: cursor.foursome, hole: openHole }}
+          voice={voice}
+          onCall={editable ? keeper.call : undefined}
+          onClose={() => setOpenHole(null)}
+        />
+      )}
+    </>
+  );
+}
+
+interface ScorecardProps {
+  keeper: Scorekeeper | undefined;
+  roundId: string;
+  courseName: string;
+  isGuest: boolean;
+  isLive: boolean;
+}
+
+/** Takes nothing that a score changes, so a tap leaves the frame alone. */
+export const Scorecard = memo(function Scorecard(props: ScorecardProps): ReactElement {
+  const { keeper, roundId, courseName, isGuest, isLive } = props;
+  useScreenAwake(useIsFocused() && isLive);
+  return (
+    <Screen
+      title={courseName}
+      scroll={false}
+      back={!isGuest && { label: 'Home', onPress: () => router.dismissTo('/') }}
+      banner={<SyncBanner roundId={roundId} />}
+      right={
+        <>
+          <ThemeSwitch />
+          <Button variant="link" title="Card" onPress={() => router.push(`/round/${roundId}/card`)} />
+          <Button
+            variant="link"
+            title="•••"
+            label="Round menu"
+            onPress={() => router.push(`/round/${roundId}/menu`)}
+          />
+        </>
+      }
+    >
+      {keeper && <Board keeper={keeper} />}
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  upper: { flexGrow: 1, gap: 6, paddingHorizontal: space.md, paddingTop: 2 },
+});

@@ -1,0 +1,13 @@
+// What each key would win or cost the last player to score on a hole.
+import { whatIf } from '@carryover/core/money/ledger';
+import { seatsIn } from '@carryover/core/round/access';
+import { unscoredOn } from '@carryover/core/round/holes';
+import type { Round } from '@carryover/core/round/round';
+import type { Cursor } from './cursor';
+
+/** Null unless the selected player is the only one in the foursome without a score. */
+export function keyStakes(round: Round, cursor: Cursor): ((strokes: number) => number) | null {
+  const [last, ...others] = unscoredOn(round, seatsIn(round, cursor.foursome), cursor.hole);
+  if (last?.playerId !== cursor.playerId || others.length > 0) return null;
+  return (strokes) => whatIf(round, last.playerId, cursor.hole, strokes);
+}

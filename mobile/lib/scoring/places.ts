@@ -1,0 +1,34 @@
+// Which card and hole the Scorecard opens on.
+import { foursomeNumbers, keepsCard, seatOf, seatsIn } from '@carryover/core/round/access';
+import { hasHole } from '@carryover/core/round/holes';
+import type { Round } from '@carryover/core/round/round';
+import { holeInPlay } from '@carryover/core/round/scoring';
+import type { Place } from './cursor';
+
+export const mayScore = (round: Round, actorId: string, foursome: number): boolean =>
+  round.status === 'live' && keepsCard(round, actorId, foursome);
+
+/** The viewer's own foursome or, for an organizer who is not playing, the first whose card they keep. */
+export function homeFoursome(round: Round, actorId: string): number {
+  const foursomes = foursomeNumbers(round);
+  return (
+    seatOf(round, actorId)?.foursome ??
+    foursomes.find((foursome) => keepsCard(round, actorId, foursome)) ??
+    foursomes[0]
+  );
+}
+
+export const placeOf = (round: Round, foursome: number): Place => ({
+  foursome,
+  hole: holeInPlay(round, seatsIn(round, foursome)),
+});
+
+/** Where the viewer left off, if that is still a card of theirs. */
+export function openingPlace(round: Round, actorId: string, left: Place | null): Place {
+  const isUsable =
+    left !== null &&
+    hasHole(round, left.hole) &&
+    seatsIn(round, left.foursome).length > 0 &&
+    keepsCard(round, actorId, left.foursome);
+  return isUsable ? left : placeOf(round, homeFoursome(round, actorId));
+}

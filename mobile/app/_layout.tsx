@@ -1,6 +1,7 @@
 // The root of every screen. A guest's first page waits for all that this imports, so keep it light.
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { AlertsHost } from '@/components/alerts/AlertsHost';
 import { BreakdownHost } from '@/components/money/BreakdownHost';
 import { Frame } from '@/components/shell/Frame';
 import { Guard } from '@/components/shell/Guard';
@@ -17,6 +18,7 @@ export default function RootLayout(): ReactElement {
           screenLayout={({ route, children }) => <Guard route={route}>{children}</Guard>}
         />
         <BreakdownHost />
+        <AlertsHost />
       </Frame>
     </AppProvider>
   );

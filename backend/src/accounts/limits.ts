@@ -19,5 +19,5 @@ export const RATES = {
   claimMailsByUser: { name: 'claim-mails', points: 20, seconds: DAY },
   lookupsByUser: { name: 'lookups', points: 300, seconds: DAY },
   contactsByUser: { name: 'contacts', points: ACCOUNT_LIMITS.contactsPerDay, seconds: DAY },
-  contactsByAddress: { name: 'contacts-address', points: 40 * ACCOUNT_LIMITS.contactsPerDay, seconds: DAY },
+  contactsByAddress: { name: 'contacts-address', points: 20 * ACCOUNT_LIMITS.contactsPerDay, seconds: DAY },
 } satisfies Record<string, Limit>;

@@ -19,14 +19,14 @@ const PAGE_SIZE = 30;
 
 type Played = { finishedAt: number; result: UserResult };
 
-/** Best first. */
+/** Most played first. */
 function moneyTotals(rounds: Record<string, number>[]): [string, MoneyTotal][] {
   const totals = new Map<string, MoneyTotal>();
   for (const [key, cents] of rounds.flatMap((amounts) => Object.entries(amounts))) {
     const total = totals.get(key) ?? { rounds: 0, cents: 0 };
     totals.set(key, { rounds: total.rounds + 1, cents: total.cents + cents });
   }
-  return [...totals].sort(([, a], [, b]) => b.cents - a.cents || b.rounds - a.rounds);
+  return [...totals].sort(([, a], [, b]) => b.rounds - a.rounds || b.cents - a.cents);
 }
 
 /** Nines and eighteens are never mixed, and a card with a blank is in neither. */

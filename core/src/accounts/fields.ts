@@ -7,7 +7,7 @@ export const ACCOUNT_LIMITS = {
   maxPasswordLength: 200,
   homeClubLength: 80,
   contactsPerRequest: 500,
-  contactsPerDay: 5000,
+  contactsPerDay: 10_000,
   claimTriesPerDay: 5,
 } as const;
 

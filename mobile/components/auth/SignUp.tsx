@@ -4,10 +4,10 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { accountsApi } from '@/lib/api/accounts';
-import { deviceRegion, parseLocalPhone } from '@/lib/contacts/localPhone';
+import { deviceRegion } from '@/lib/contacts/localPhone';
 import { signIn } from '@/lib/session/actions';
 import { AuthScreen } from './AuthScreen';
-import { EMAIL_INPUT, HOME_CLUB_INPUT, NAME_INPUT, NEW_PASSWORD_INPUT } from './inputs';
+import { EMAIL_INPUT, HOME_CLUB_INPUT, NAME_INPUT, NEW_PASSWORD_INPUT, PHONE_INPUT } from './inputs';
 import { nextPath } from './nextPath';
 import { SubmitButton } from './SubmitButton';
 import { useLeaveWhenSignedIn } from './useLeaveWhenSignedIn';
@@ -45,12 +45,10 @@ export function SignUp(): ReactElement {
         onNext={() => setFocus('phone')}
       />
       <FormField
+        {...PHONE_INPUT}
         control={control}
         name="phone"
-        label="Phone"
         hint="Friends add you by it. It is never shown to anyone."
-        parse={parseLocalPhone}
-        inputMode="tel"
         autoComplete="tel"
         onNext={() => setFocus('email')}
       />

@@ -1,6 +1,7 @@
 // The label, keypad, autofill and rule of each kind of account field.
 import { parseEmail, parseHomeClub, parseNewPassword, ACCOUNT_LIMITS } from '@carryover/core/accounts/fields';
 import { parseName } from '@carryover/core/round/fields';
+import { parseLocalPhone } from '@/lib/contacts/localPhone';
 
 export const NAME_INPUT = {
   label: 'Name',
@@ -8,6 +9,8 @@ export const NAME_INPUT = {
   autoCapitalize: 'words',
   autoCorrect: false,
 } as const;
+
+export const PHONE_INPUT = { label: 'Phone', parse: parseLocalPhone, inputMode: 'tel' } as const;
 
 export const EMAIL_INPUT = {
   label: 'Email',

@@ -16,6 +16,8 @@ import type {
 import type { ResultFilter, ResultsReply, StatsReply } from '@carryover/core/protocol/stats';
 import { request } from './request';
 
+export const CLAIMS_KEY = ['claims'];
+
 const anonymously = <Reply>(path: string, body: object): Promise<Reply> =>
   request('POST', path, { body, anonymous: true });
 

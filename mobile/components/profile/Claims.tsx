@@ -1,0 +1,81 @@
+// In Profile: rounds that are still on offer to this user, and claims of players that they added.
+import type { AddedPlayerClaim } from '@carryover/core/protocol/accounts';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Card';
+import { confirm } from '@/components/ui/confirm';
+import { Section } from '@/components/ui/Section';
+import { ErrorText } from '@/components/ui/States';
+import { accountsApi, CLAIMS_KEY } from '@/lib/api/accounts';
+import { problemOf } from '@/lib/api/errors';
+import { useFreshQuery } from '@/lib/api/useFreshQuery';
+import { dayOf } from '@/lib/dates';
+import { toast } from '@/lib/toast';
+
+function AddedPlayer({ claim }: { claim: AddedPlayerClaim }): ReactElement {
+  const { id, addedAs, claimedBy, claimedAt } = claim;
+  const cache = useQueryClient();
+  const undo = useMutation({
+    mutationFn: () => accountsApi.undoClaim(id),
+    async onSuccess() {
+      toast('Claim undone');
+      await cache.invalidateQueries();
+    },
+  });
+  async function askToUndo(): Promise<void> {
+    const sure = await confirm({
+      title: `Is ${claimedBy.name} the wrong person?`,
+      message: `The rounds they claimed go back to ${addedAs}, who will need a new invitation from you to claim them.`,
+      confirmTitle: 'Undo claim',
+      destructive: true,
+    });
+    if (sure) undo.mutate();
+  }
+  return (
+    <>
+      <Row
+        title={addedAs}
+        detail={[`Claimed by ${claimedBy.name}`, claimedBy.homeClub, dayOf(claimedAt)]
+          .filter(Boolean)
+          .join(' · ')}
+        right={
+          <Button
+            variant="neutral"
+            compact
+            title="Undo"
+            label={`Undo the claim of ${addedAs}`}
+            busy={undo.isPending}
+            onPress={askToUndo}
+          />
+        }
+      />
+      {undo.error && <ErrorText>{problemOf(undo.error).message}</ErrorText>}
+    </>
+  );
+}
+
+export function Claims(): ReactElement | null {
+  const { data } = useFreshQuery(CLAIMS_KEY, accountsApi.claims);
+  if (!data) return null;
+  return (
+    <>
+      {data.claimOffered && (
+        <Row
+          edge="accent"
+          title="Claim your account"
+          detail="Someone added you by your phone number"
+          onPress={() => router.push('/claim?next=/profile')}
+        />
+      )}
+      {data.addedPlayers.length > 0 && (
+        <Section label="Players you added">
+          {data.addedPlayers.map((claim) => (
+            <AddedPlayer key={claim.id} claim={claim} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+// Signing out, and deleting the account.
+import { countOf } from '@carryover/core/money/countOf';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/confirm';
+import { Section } from '@/components/ui/Section';
+import { ErrorText } from '@/components/ui/States';
+import { accountsApi } from '@/lib/api/accounts';
+import { problemOf } from '@/lib/api/errors';
+import { signOut } from '@/lib/session/actions';
+import { useUnsentCount } from '@/lib/session/useSession';
+import { toast } from '@/lib/toast';
+
+export function Leaving(): ReactElement {
+  const unsent = useUnsentCount();
+  const deletion = useMutation({
+    mutationFn: accountsApi.deleteAccount,
+    async onSuccess() {
+      await signOut();
+      toast('Your account is deleted');
+    },
+  });
+
+  async function askToSignOut(): Promise<void> {
+    const sure =
+      unsent === 0 ||
+      (await confirm({
+        title: `${countOf(unsent, 'change')} not sent yet`,
+        message: 'They stay on this phone, and count only if you sign in here again before the round ends.',
+        confirmTitle: 'Sign out anyway',
+        destructive: true,
+      }));
+    if (sure) await signOut();
+  }
+
+  async function askToDelete(): Promise<void> {
+    const sure = await confirm({
+      title: 'Delete your account?',
+      message:
+        'Your name, phone, email and stats are removed for good. Others keep their rounds, where you show as a former player.',
+      confirmTitle: 'Delete for good',
+      destructive: true,
+    });
+    if (sure) deletion.mutate();
+  }
+
+  return (
+    <Section label="Account">
+      <Button variant="neutral" title="Sign out" onPress={askToSignOut} />
+      {deletion.error && (
+        <ErrorText>{`Your account was not deleted. ${problemOf(deletion.error).message}`}</ErrorText>
+      )}
+      <Button variant="danger" title="Delete account" busy={deletion.isPending} onPress={askToDelete} />
+    </Section>
+  );
+}

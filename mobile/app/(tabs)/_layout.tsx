@@ -1,7 +1,9 @@
 // The four tabs.
+import { countOf } from '@carryover/core/money/countOf';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { useRoundList } from '@/lib/home/useRoundList';
 import { useColors } from '@/lib/theme';
 
 const TABS = [
@@ -13,11 +15,13 @@ const TABS = [
 
 export default function TabsLayout(): ReactElement {
   const colors = useColors();
+  const invitations = useRoundList().data?.invitations.length ?? 0;
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.secondary,
+        tabBarBadgeStyle: { color: colors.onAccent, backgroundColor: colors.accent, fontWeight: '800' },
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: 11, fontWeight: '700' },
       }}
@@ -29,6 +33,11 @@ export default function TabsLayout(): ReactElement {
           options={{
             title,
             tabBarAccessibilityLabel: title,
+            ...(name === 'index' &&
+              invitations > 0 && {
+                tabBarBadge: invitations,
+                tabBarAccessibilityLabel: `${title}, ${countOf(invitations, 'invitation')}`,
+              }),
             tabBarIcon: ({ color }) => <Ionicons aria-hidden name={icon} size={22} color={color} />,
           }}
         />

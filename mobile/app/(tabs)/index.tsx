@@ -1,7 +1,2 @@
 // Home.
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
-
-export default function HomeRoute(): ReactElement {
-  return <Screen title="Home" header="tab" />;
-}
+export { Home as default } from '@/components/home/Home';

@@ -1,7 +1,8 @@
 // The one check of who may see a screen. A visitor who may not is sent to sign in, and then back.
 import { Redirect, usePathname } from 'expo-router';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useHasGuestPass, useUser } from '@/lib/session/useSession';
+import { forgetRecents } from '@/lib/setup/useRecents';
 
 const OPEN_TO_ALL = /^(\(auth\)|join|invite|scan-qr|claim|\+not-found)(\/|$)/;
 
@@ -23,6 +24,8 @@ export function Guard({ route, children }: GuardProps): ReactNode {
 
 function ToSignIn({ comesBack }: { comesBack: boolean }): ReactElement {
   const pathname = usePathname();
+  // Every sign-out passes through here, and leaves no partners' names behind.
+  useEffect(forgetRecents, []);
   const params = comesBack && pathname !== '/' ? { next: pathname } : {};
   return <Redirect href={{ pathname: '/sign-in', params }} />;
 }

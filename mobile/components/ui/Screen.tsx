@@ -8,8 +8,8 @@ import { usePageTitle } from './usePageTitle';
 
 interface ScreenProps {
   title: string;
-  /** `tab` is a large title with no way back. With `none`, the content brings its own first heading. */
-  header?: 'bar' | 'tab' | 'none';
+  /** `tab` is a large title with no way back. With `none`, or `own-tab` in a tab, the content brings its own. */
+  header?: 'bar' | 'tab' | 'none' | 'own-tab';
   back?: Back | false;
   /** At the header's right-hand end. */
   right?: ReactNode;
@@ -31,7 +31,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   usePageTitle(title);
   // The tab bar already clears the home bar.
-  const safeArea = { paddingTop: insets.top, paddingBottom: header === 'tab' ? 0 : insets.bottom };
+  const safeArea = { paddingTop: insets.top, paddingBottom: header.endsWith('tab') ? 0 : insets.bottom };
   return (
     <View role="main" style={[styles.page, safeArea]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>

@@ -2,21 +2,22 @@
 import type { Profile } from '@carryover/core/protocol/accounts';
 import type { Problem } from '@carryover/core/protocol/problem';
 import type { RecentsReply } from '@carryover/core/protocol/rounds';
-import { foursomeNumbers } from '@carryover/core/round/access';
 import { applyChange } from '@carryover/core/round/apply';
 import type { Course, Game } from '@carryover/core/round/card';
 import type { Outcome, PlayerEdit, RoundSetup, SeatDraft } from '@carryover/core/round/changes';
 import { gameWithout } from '@carryover/core/round/edits/seating';
-import { parseHandicap, roundHandicap } from '@carryover/core/round/fields';
+import { parseExactHandicap, parseHandicap, roundHandicap } from '@carryover/core/round/fields';
 import type { Layout } from '@carryover/core/round/holes';
 import { LIMITS } from '@carryover/core/round/limits';
 import type { Round } from '@carryover/core/round/round';
 import { badField } from '@carryover/core/round/validation';
-import { type CourseText, type Grid, gridFrom } from './courseText';
+import { type CourseText, type Grid, gridFrom, parseCourse } from './courseText';
 
 export interface DraftPlayer extends Omit<SeatDraft, 'handicap'> {
   handicapText: string;
 }
+
+export const STEPS = { course: 0, players: 1, games: 2 };
 
 export interface Draft {
   organizerId: string;
@@ -57,7 +58,10 @@ export function courseTextOf(draft: Draft, homeClub: string, recent: Course[]): 
 
 type Grouped = Pick<SeatDraft, 'foursome'>;
 
-export const groupSize = (players: readonly Grouped[], foursome: number): number =>
+export const groupsOf = (players: readonly Grouped[]): number[] =>
+  [...new Set(players.map(({ foursome }) => foursome))].sort((a, b) => a - b);
+
+const groupSize = (players: readonly Grouped[], foursome: number): number =>
   players.filter((player) => player.foursome === foursome).length;
 
 export function groupWithRoom(players: readonly Grouped[]): number {
@@ -106,14 +110,15 @@ export function crowding(players: readonly Grouped[], foursome: number): string 
   return size > LIMITS.foursomeSize ? `Group ${foursome} has ${size} players; a group takes 2–4` : null;
 }
 
-export function parseSetup(draft: Draft, course: Course): RoundSetup | Problem {
+function parseSetup(draft: Draft, course: Course): RoundSetup | Problem {
   const players: SeatDraft[] = [];
   for (const { handicapText: typed, ...player } of draft.players) {
     const handicap = parseHandicap(typed);
     if (!handicap.ok) return badField('players', `${player.name}: ${handicap.message}`);
     players.push({ ...player, handicap: handicap.value });
   }
-  const crowded = foursomeNumbers({ players })
+  if (players.length === 0) return badField('players', 'Add at least one player');
+  const crowded = groupsOf(players)
     .map((foursome) => crowding(players, foursome))
     .find(Boolean);
   return crowded ? badField('players', crowded) : { ...course, players, games: draft.games };
@@ -122,3 +127,25 @@ export function parseSetup(draft: Draft, course: Course): RoundSetup | Problem {
 /** Tries an edit by the core's own rules, saving nothing. With no round, the edit makes one. */
 export const rehearse = (round: Round | null, edit: PlayerEdit, actorId: string): Outcome =>
   applyChange(round, { ...edit, changeId: 'rehearsal', editedAt: 0 }, { actorId, now: 0 });
+
+/** The round that the draft would make, or its first problem and the step where that can be put right. */
+export function reviewDraft(
+  draft: Draft,
+  text: CourseText,
+): { setup: RoundSetup; round: Round } | { problem: Problem; step: number } {
+  const course = parseCourse(text);
+  if ('key' in course) return { problem: course, step: STEPS.course };
+  const setup = parseSetup(draft, course);
+  if ('key' in setup) return { problem: setup, step: STEPS.players };
+  const outcome = rehearse(null, { type: 'round.create', roundId: 'draft', setup }, draft.organizerId);
+  if (outcome.status === 'applied') return { setup, round: outcome.round };
+  if (outcome.status === 'refused') return { problem: outcome.error, step: STEPS.players };
+  throw new Error('A new round cannot be superseded');
+}
+
+/** "12.5 plays as 13", or nothing if no rounding was needed. */
+export function roundingNote(typed: string): string | undefined {
+  const exact = parseExactHandicap(typed);
+  if (!exact.ok || exact.value === roundHandicap(exact.value)) return undefined;
+  return `${exact.value} plays as ${roundHandicap(exact.value)}`;
+}

@@ -1,0 +1,85 @@
+// Home: the round in play, invitations, the ways into a round, and every past round.
+import { FlashList } from '@shopify/flash-list';
+import { useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { Screen } from '@/components/ui/Screen';
+import { Empty, Loading, Retry } from '@/components/ui/States';
+import { problemOf } from '@/lib/api/errors';
+import { openRoundsOf } from '@/lib/home/openRounds';
+import { useRoundList } from '@/lib/home/useRoundList';
+import { cachedRounds, refreshRound } from '@/lib/round/actions';
+import { useOpenRounds } from '@/lib/round/useOpenRounds';
+import { useRecents } from '@/lib/setup/useRecents';
+import { space, useColors } from '@/lib/theme';
+import { HomeTop } from './HomeTop';
+import { PastRound } from './PastRound';
+
+export function Home(): ReactElement {
+  const list = useRoundList();
+  const { refetch, fetchNextPage, dataUpdatedAt } = list;
+  const { invitations = [], finished = [] } = list.data ?? {};
+  const open = openRoundsOf(useOpenRounds(), list.data);
+  const [pulled, setPulled] = useState(false);
+  const colors = useColors();
+  // Fetched here, so that New round has them even if the signal has gone by the first tee.
+  useRecents();
+
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  // A round held here may have moved on, or ended, while no screen was following it.
+  useEffect(() => {
+    if (dataUpdatedAt === 0) return;
+    for (const { id, status } of cachedRounds()) if (status !== 'finished') refreshRound(id);
+  }, [dataUpdatedAt]);
+
+  function pull(): void {
+    setPulled(true);
+    void refetch().finally(() => setPulled(false));
+  }
+
+  function listEnd(): ReactElement | null {
+    if (list.isPending || list.isFetchingNextPage) return <Loading label="Loading rounds" />;
+    if (list.isError) {
+      const retry = (): void => void (list.isFetchNextPageError ? fetchNextPage() : refetch());
+      return <Retry message={problemOf(list.error).message} busy={list.isFetching} onRetry={retry} />;
+    }
+    const isEmpty = open.length + invitations.length + finished.length === 0;
+    return isEmpty ? <Empty message="No rounds yet — start one or join with a code." /> : null;
+  }
+
+  return (
+    <Screen title="Home" header="own-tab" banner={<SyncBanner />} scroll={false}>
+      <FlashList
+        data={finished}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <PastRound round={item} />}
+        ListHeaderComponent={
+          <HomeTop open={open} invitations={invitations} hasPastRounds={finished.length > 0} />
+        }
+        ListFooterComponent={<View style={styles.end}>{listEnd()}</View>}
+        onEndReached={() =>
+          list.hasNextPage && !list.isFetchNextPageError && void fetchNextPage({ cancelRefetch: false })
+        }
+        onEndReachedThreshold={1}
+        // A new invitation must push the list down, not appear out of sight above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={
+          <RefreshControl
+            refreshing={pulled}
+            onRefresh={pull}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.raised}
+          />
+        }
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.gutter, paddingTop: space.gutter },
+  end: { paddingVertical: space.gutter },
+});

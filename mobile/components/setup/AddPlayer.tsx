@@ -1,0 +1,158 @@
+// The ways to add a player: a past partner, a contact, a name and number, or a guest's name alone.
+import { parseHandicap, parseName, roundHandicap } from '@carryover/core/round/fields';
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { ContactSearch } from '@/components/friends/ContactSearch';
+import { Button } from '@/components/ui/Button';
+import { Chip, Chips } from '@/components/ui/Chip';
+import { FormField } from '@/components/ui/FormField';
+import { Section } from '@/components/ui/Section';
+import { ErrorText } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { useUser } from '@/lib/session/useSession';
+import { nameKey, roundingNote } from '@/lib/setup/draft';
+import { useRecents } from '@/lib/setup/useRecents';
+import { space } from '@/lib/theme';
+import { NumberCheck } from './NumberCheck';
+import {
+  type Newcomer,
+  parseOptionalPhone,
+  type PlayerForm,
+  type Roster,
+  usePlayerForm,
+} from './usePlayerForm';
+
+const PARTNERS_AT_FIRST = 8;
+
+export function AddPlayer(roster: Roster): ReactElement {
+  return <AddPlayerFields entry={usePlayerForm(roster)} />;
+}
+
+export function AddPlayerFields({ entry }: { entry: PlayerForm }): ReactElement {
+  const { form, add, dropQuery } = entry;
+  const { control, setFocus } = form;
+  const { handicap = '', phone } = useWatch({ control });
+  const rounding = roundingNote(handicap);
+  const shared = { control, onChangeText: dropQuery };
+
+  async function submit(): Promise<void> {
+    if (await entry.submit()) setFocus('name');
+  }
+
+  return (
+    <>
+      <PastPartners entry={entry} />
+      <Section label="Someone new">
+        <View style={styles.line}>
+          <FormField
+            {...shared}
+            name="name"
+            parse={parseName}
+            label="Name"
+            autoCapitalize="words"
+            autoCorrect={false}
+            autoComplete="off"
+            onNext={() => setFocus('handicap')}
+            containerStyle={styles.wide}
+          />
+          <FormField
+            {...shared}
+            name="handicap"
+            parse={parseHandicap}
+            label="Handicap"
+            placeholder="0–54"
+            inputMode="decimal"
+            hint={rounding}
+            onNext={submit}
+            enterKeyHint="done"
+            containerStyle={styles.narrow}
+          />
+        </View>
+        <View style={styles.line}>
+          <FormField
+            {...shared}
+            name="phone"
+            parse={parseOptionalPhone}
+            label="Phone (optional)"
+            inputMode="tel"
+            autoComplete="off"
+            onNext={submit}
+            enterKeyHint="done"
+            containerStyle={styles.wide}
+          />
+          <View style={styles.narrow}>
+            <Text aria-hidden variant="detail">
+              {' '}
+            </Text>
+            <Button
+              variant="tinted"
+              compact
+              title={phone ? 'Add' : 'Add guest'}
+              busy={entry.checking}
+              onPress={submit}
+              style={styles.add}
+            />
+          </View>
+        </View>
+        {entry.refusal ? <ErrorText>{entry.refusal}</ErrorText> : null}
+        {entry.query ? (
+          <NumberCheck entry={entry} query={entry.query} />
+        ) : (
+          <Text variant="detail">
+            With a number, the round counts in their stats. A guest is only a name.
+          </Text>
+        )}
+      </Section>
+      <ContactSearch
+        onPick={({ name, phone: number, person }) =>
+          add(
+            person
+              ? { name: person.name, userId: person.id, handicap: null }
+              : { name, phone: number, handicap: null },
+          )
+        }
+      />
+    </>
+  );
+}
+
+function PastPartners({ entry: { players, add } }: { entry: PlayerForm }): ReactElement | null {
+  const user = useUser();
+  const { partners } = useRecents();
+  const [showsAll, setShowsAll] = useState(false);
+  const self = user ? [{ name: user.name, userId: user.id, handicap: roundHandicap(user.handicap) }] : [];
+  const isIn = ({ userId, name }: Newcomer): boolean =>
+    players.some((player) =>
+      userId && player.userId ? player.userId === userId : nameKey(player.name) === nameKey(name),
+    );
+  const offered = [...self, ...partners].filter((partner) => !isIn(partner));
+  if (offered.length === 0) return null;
+  return (
+    <Section label="Played with before">
+      <Chips>
+        {offered.slice(0, showsAll ? undefined : PARTNERS_AT_FIRST).map((partner) => {
+          const name = partner === self[0] ? 'Me' : partner.name;
+          return (
+            <Chip
+              key={partner.userId ?? name}
+              title={`+ ${name}`}
+              label={`Add ${name}`}
+              onPress={() => add(partner)}
+            />
+          );
+        })}
+        {!showsAll && offered.length > PARTNERS_AT_FIRST && (
+          <Chip title="More…" label="More partners" onPress={() => setShowsAll(true)} />
+        )}
+      </Chips>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.row },
+  wide: { flex: 2 },
+  narrow: { flex: 1, gap: 6 },
+  add: { minHeight: 48, paddingHorizontal: space.xs },
+});

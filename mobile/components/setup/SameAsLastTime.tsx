@@ -1,0 +1,26 @@
+// Offers the last round's players and games in one tap.
+import { gameTitle } from '@carryover/core/games/index';
+import { formatMoney } from '@carryover/core/money/format';
+import type { ReactElement } from 'react';
+import { Row } from '@/components/ui/Card';
+import { describeCompany } from '@/lib/home/describe';
+import type { LastRound } from '@/lib/setup/draft';
+
+interface SameAsLastTimeProps {
+  last: LastRound;
+  userId: string;
+  onPress: () => void;
+}
+
+export function SameAsLastTime({ last, userId, onPress }: SameAsLastTimeProps): ReactElement {
+  const others = last.players.filter((player) => player.userId !== userId).map(({ name }) => name);
+  const games = last.games.map((game) => `${gameTitle(game)} ${formatMoney(game.stake)}`);
+  return (
+    <Row
+      edge="accent"
+      title="Same as last time"
+      detail={[describeCompany(others), ...games].join(' · ')}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,9 +1,8 @@
 // A round for the screen: shown at once from the phone's copy, and kept live while the screen is open.
-import type { Round } from '@carryover/core/round/round';
 import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { actorIn } from '../session/session';
-import { ownReplicas, replicaIn } from '../store/selectors';
+import { replicaIn } from '../store/selectors';
 import type { AppState } from '../store/store';
 import { useAppSelector } from '../store/useAppSelector';
 import { client } from '../sync/appClient';
@@ -11,8 +10,7 @@ import { type ViewedRound, type Viewer, viewerOf } from './viewer';
 
 type Absence = 'loading' | 'unreachable' | 'gone' | 'notMember';
 
-/** `lastKnown` is there if the round was taken away while this phone had it. */
-export type RoundState = { status: Absence; lastKnown?: Round } | ({ status: 'ready' } & ViewedRound);
+export type RoundState = { status: Absence } | ({ status: 'ready' } & ViewedRound);
 
 function absenceIn(state: AppState, roundId: string): Absence {
   if (actorIn(state.session, roundId) === undefined) return 'notMember';
@@ -29,11 +27,8 @@ export function useRound(roundId: string): RoundState {
   const round = useAppSelector((state) => replicaIn(state, roundId)?.shown);
   const viewer = useAppSelector((state) => viewerIn(state, roundId), shallowEqual);
   const absence = useAppSelector((state) => absenceIn(state, roundId));
-  const lastKnown = useAppSelector(
-    (state) => ownReplicas(state, roundId).find((replica) => replica.lastKnown)?.lastKnown,
-  );
   return useMemo(
-    () => (round && viewer ? { status: 'ready', round, viewer } : { status: absence, lastKnown }),
-    [round, viewer, absence, lastKnown],
+    () => (round && viewer ? { status: 'ready', round, viewer } : { status: absence }),
+    [round, viewer, absence],
   );
 }

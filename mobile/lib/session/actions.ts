@@ -4,5 +4,7 @@ import { passFor } from './session';
 
 export const { signIn, signOut, setProfile } = client.sessions;
 
+export const { forgetAccount } = client;
+
 export const hasGuestPass = (roundId: string): boolean =>
   passFor(client.sessions.current, roundId) !== undefined;

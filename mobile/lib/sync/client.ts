@@ -22,6 +22,8 @@ export interface Client {
   start(): Promise<void>;
   /** Keeps the round fresh, and the socket on it, until cancelled. */
   watch(roundId: string): Cancel;
+  /** Signs a deleted account out, and leaves nothing of it on the phone. */
+  forgetAccount(userId: string): Promise<void>;
   /** The app is back in front. */
   wake(): void;
   /** Only a hint: it sets off an attempt, and the attempt decides. */
@@ -110,6 +112,13 @@ export function createClient(ports: Ports): Client {
     rounds: new RoundActions(parts, dispatcher),
     start: () => (started ??= start()),
     watch: (roundId) => dispatcher.watch(roundId),
+    async forgetAccount(userId) {
+      const passes = sessions.current.passes.filter(({ accountId }) => accountId === userId);
+      const actors = [userId, ...passes.map(({ guestId }) => guestId)];
+      if (sessions.current.user?.id === userId) await sessions.signOut();
+      for (const { guestId } of passes) await sessions.removePass(guestId);
+      for (const replica of replicas.all()) if (actors.includes(replica.actorId)) replicas.drop(replica);
+    },
     wake,
     networkChanged: (connected) => (connected ? wake() : link.reconnect()),
     otherTabWrote(key, text) {

@@ -81,8 +81,7 @@ export class Inbox {
     const pending = this.unanswered();
     this.answered.clear();
     this.early.clear();
-    const lastKnown = this.replica.confirmed ?? this.replica.lastKnown;
-    this.commit(revised(this.replica, { confirmed: null, pending, absence, lastKnown }));
+    this.commit(revised(this.replica, { confirmed: null, pending, absence }));
   }
 
   private applyEvents(): void {

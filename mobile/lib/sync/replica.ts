@@ -32,8 +32,6 @@ export interface Replica extends ReplicaId {
   shown: Round | null;
   /** Why there is nothing to show. */
   absence: 'gone' | 'notMember' | 'unreachable' | null;
-  /** The round as it was when the server stopped showing it. It is not saved. */
-  lastKnown?: Round;
   openedAt: number;
 }
 

@@ -1,0 +1,1 @@
+export { Players as default } from '@/components/players/Players';

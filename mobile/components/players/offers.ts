@@ -1,0 +1,29 @@
+// What the roster offers for a seat. The core is asked, so that no rule is written twice.
+import { applyChange } from '@carryover/core/round/apply';
+import type { PlayerEdit } from '@carryover/core/round/changes';
+import type { Seat } from '@carryover/core/round/round';
+import type { ViewedRound } from '@/lib/round/viewer';
+
+function wouldApply({ round, viewer }: ViewedRound, edit: PlayerEdit): boolean {
+  const change = { ...edit, changeId: '', editedAt: 0 };
+  return applyChange(round, change, { actorId: viewer.actorId, now: 0 }).status === 'applied';
+}
+
+export const maySetHandicap = (viewed: ViewedRound, { playerId, handicap }: Seat): boolean =>
+  wouldApply(viewed, { type: 'player.edit', playerId, handicap: handicap === 0 ? 1 : 0 });
+
+/** An account's own seat follows it to any phone, so there is nothing to free. */
+export const mayFree = (viewed: ViewedRound, { playerId, kind, madeFor }: Seat): boolean =>
+  (kind !== 'account' || madeFor !== undefined) && wouldApply(viewed, { type: 'seat.free', playerId });
+
+/** The seats that this one could be a duplicate of. */
+export const mergeTargets = (viewed: ViewedRound, duplicate: Seat): Seat[] =>
+  duplicate.holderId === null || duplicate === viewed.viewer.seat
+    ? []
+    : viewed.round.players.filter(({ playerId }) =>
+        wouldApply(viewed, { type: 'player.merge', duplicateId: duplicate.playerId, playerId }),
+      );
+
+export const hasOffers = (viewed: ViewedRound, seat: Seat): boolean =>
+  viewed.viewer.isOrganizer ||
+  (seat.foursome === viewed.viewer.seat?.foursome && (maySetHandicap(viewed, seat) || mayFree(viewed, seat)));

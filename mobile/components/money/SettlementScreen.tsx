@@ -1,6 +1,5 @@
 // A finished round: the reader's result, the fewest payments, and everyone's net.
 import { SETTLE_OUTSIDE } from '@carryover/core/money/ending';
-import { format } from 'date-fns/format';
 import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -8,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { dayOf } from '@/lib/dates';
 import { useCurrentRound } from '@/lib/round/currentRound';
 import { NetsList } from './NetsList';
 import { PaymentsList } from './PaymentsList';
@@ -19,7 +19,7 @@ export function SettlementScreen(): ReactElement {
   const { settlement } = round;
   if (settlement === null) return <Redirect href={`/round/${round.id}`} />;
   const viewerId = viewer.seat?.playerId ?? null;
-  const date = format(round.startedAt ?? settlement.computedAt, 'MMM d, yyyy');
+  const date = dayOf(settlement.computedAt);
   return (
     <Screen
       title="Settlement"

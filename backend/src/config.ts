@@ -18,6 +18,8 @@ export interface Config {
   publicUrl: string;
   smtpUrl: string | undefined;
   mailFrom: string | undefined;
+  /** The country of a phone number typed without a country code. */
+  defaultRegion: string;
   trustProxy: ProxyTrust;
   logLevel: string;
   webDir: string;
@@ -48,6 +50,11 @@ const settings = z.object({
   PUBLIC_URL: urlOf(/^https?$/, 'https://golf.example.com'),
   SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: z.string().optional(),
+  DEFAULT_REGION: z
+    .string()
+    .regex(/^[a-z]{2}$/i, 'must be a country code such as US or GB')
+    .toUpperCase()
+    .default('US'),
   TRUST_PROXY: z.string().default('0'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   // The bundle runs from dist/server, beside dist/web.
@@ -87,6 +94,7 @@ export function readConfig(environment: Environment): Config {
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, '') ?? `http://${localNetworkHost()}:${data.PORT}`,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
+    defaultRegion: data.DEFAULT_REGION,
     trustProxy: proxyTrust(data.TRUST_PROXY),
     logLevel: data.LOG_LEVEL,
     webDir: resolve(data.WEB_DIR),

@@ -5,6 +5,9 @@ import { migrate } from './db/migrate';
 import type { Log } from './log';
 import { Limiter } from './middleware/limiter';
 import { Bus } from './realtime/bus';
+import { Hub } from './realtime/hub';
+import { Presence } from './realtime/presence';
+import { RoundStore } from './rounds/store';
 
 export interface Services {
   config: Config;
@@ -14,6 +17,9 @@ export interface Services {
   now(): number;
   limiter: Limiter;
   bus: Bus;
+  rounds: RoundStore;
+  hub: Hub;
+  presence: Presence;
   /** Registers something to stop at shutdown. The last registered stops first. */
   onClose(stop: () => unknown): void;
   close(): Promise<void>;
@@ -33,6 +39,9 @@ export async function createServices({
   now = Date.now,
 }: ServiceParts): Promise<Services> {
   await migrate(database.db);
+  const bus = new Bus();
+  const rounds = new RoundStore(database, bus, now);
+  const hub = new Hub(rounds, bus, now, log);
   const stops: (() => unknown)[] = [() => database.close()];
   return {
     config,
@@ -40,7 +49,10 @@ export async function createServices({
     log,
     now,
     limiter: new Limiter(database),
-    bus: new Bus(),
+    bus,
+    rounds,
+    hub,
+    presence: new Presence(database.db, hub, config.databaseUrl !== undefined),
     onClose: (stop) => void stops.push(stop),
     async close() {
       for (const stop of stops.splice(0).reverse()) await stop();

@@ -9,7 +9,9 @@ import { errorCode } from './db/database';
 import { openDatabase } from './db/open';
 import { OperatorError } from './errors';
 import { createLog } from './log';
+import { serveSockets } from './realtime/sockets';
 import { createServices, type ServiceParts, type Services } from './services';
+import { startUpkeep } from './upkeep';
 
 const DRAIN_MS = 10_000;
 
@@ -49,6 +51,7 @@ export async function startServer(
   const log = parts.log ?? createLog(config.logLevel);
   const database = parts.database ?? (await openDatabase(config, log));
   const services = await createServices({ config, database, log, now: parts.now });
+  await startUpkeep(services);
 
   // Idle connections outlast a proxy's usual 60 s, so that the proxy is the one to close them.
   const server = createServer({ keepAliveTimeout: 65_000 });
@@ -57,6 +60,11 @@ export async function startServer(
   config.publicUrl = readConfig({ ...environment, PORT: String(port) }).publicUrl;
   const app = createApp(services);
   server.on('request', app);
-  services.onClose(() => drain(server));
+  const closeSockets = serveSockets(server, services);
+  services.onClose(async () => {
+    closeSockets();
+    await drain(server);
+    await services.rounds.idle();
+  });
   return { port, app, services, close: services.close };
 }

@@ -32,8 +32,13 @@ export function asHttpError(error: unknown, log: Log, route?: string): HttpError
   return new HttpError(500, { key: 'server.error', message: 'Something went wrong on the server' });
 }
 
+export const NO_SUCH_ROUTE = new HttpError(404, {
+  key: 'route.notFound',
+  message: 'There is nothing at this address',
+});
+
 export const notFound: RequestHandler = () => {
-  throw new HttpError(404, { key: 'route.notFound', message: 'There is nothing at this address' });
+  throw NO_SUCH_ROUTE;
 };
 
 export const answerFailures =

@@ -36,6 +36,12 @@ export class Limiter {
     }
   }
 
+  /** Answers 429 if the limit is used up, and counts nothing. */
+  async check(limit: Limit, key: string): Promise<void> {
+    const used = await this.counter(limit).get(hashOf(key));
+    if (used && used.consumedPoints >= limit.points) throw tooMany(limit, used);
+  }
+
   /** To limit only failures, spend before the attempt and refund when it succeeds. */
   async refund(limit: Limit, key: string): Promise<void> {
     await this.counter(limit).reward(hashOf(key));

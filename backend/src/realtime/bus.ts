@@ -17,6 +17,10 @@ interface BusEvents {
 }
 
 export class Bus extends EventEmitter<BusEvents> {
+  roundMoved(roundId: string, revision: number): void {
+    this.publish({ kind: 'round', roundId, revision });
+  }
+
   /** Reaches every socket that the user has open. */
   notify(userId: string, notice: Notice): void {
     this.publish({ kind: 'notice', userId, notice });

@@ -3,12 +3,16 @@ import type { Router } from 'express';
 import type { Services } from '../services';
 import { authRoutes } from './auth';
 import { healthRoutes } from './health';
+import { joiningRoutes } from './joining';
 import { meRoutes } from './me';
 import { peopleRoutes } from './people';
+import { roundRoutes } from './rounds';
 import { statsRoutes } from './stats';
 
 export const API_ROUTERS: ((services: Services) => Router)[] = [
   healthRoutes,
+  roundRoutes,
+  joiningRoutes,
   authRoutes,
   meRoutes,
   peopleRoutes,

@@ -4,29 +4,19 @@ import type { Outcome } from '@carryover/core/round/changes';
 import type { RoundEvent } from '@carryover/core/round/events';
 import type { Round, RoundStatus } from '@carryover/core/round/round';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, json, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, json, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { epochMs } from '../columns';
 
-export const rounds = pgTable(
-  'rounds',
-  {
-    id: text().primaryKey(),
-    revision: integer().notNull(),
-    /** A discarded round keeps its row, so that a late retry of its creation cannot bring it back. */
-    status: text().$type<RoundStatus | 'discarded'>().notNull(),
-    joinCode: text(),
-    /** Current in all but scores. Null once discarded. */
-    snapshot: json().$type<Round>(),
-    snapshotRevision: integer().notNull(),
-    createdAt: epochMs().notNull(),
-  },
-  (table) => [
-    uniqueIndex('rounds_open_code')
-      .on(table.joinCode)
-      .where(sql`status in ('setup', 'live')`),
-    index().on(table.joinCode, table.createdAt),
-  ],
-);
+export const rounds = pgTable('rounds', {
+  id: text().primaryKey(),
+  revision: integer().notNull(),
+  /** A discarded round keeps its row, so that a late retry of its creation cannot bring it back. */
+  status: text().$type<RoundStatus | 'discarded'>().notNull(),
+  joinCode: text().unique(),
+  /** Current in all but scores. Null once discarded. */
+  snapshot: json().$type<Round>(),
+  snapshotRevision: integer().notNull(),
+});
 
 /** The answer given to each change, so that a repeat gets the same one. */
 export const roundChanges = pgTable(

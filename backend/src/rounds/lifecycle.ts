@@ -1,0 +1,62 @@
+// The organizer's requests that need the server: creating, a new code, ending and discarding.
+import { randomUUID } from 'node:crypto';
+import { PROBLEMS } from '@carryover/core/protocol/problem';
+import { isOrganizer } from '@carryover/core/round/access';
+import type { PlayerChange, RoundSetup } from '@carryover/core/round/changes';
+import type { Round } from '@carryover/core/round/round';
+import type { Session } from '../accounts/sessions';
+import { HttpError } from '../errors';
+import type { Services } from '../services';
+import { drawJoinCode } from './codes';
+import { asMember, readAsMember } from './membership';
+import { refusal } from './refusal';
+import { submitChanges } from './submit';
+
+function asOrganizer(found: Round | null, actorId: string): Round {
+  const round = asMember(found, actorId);
+  if (!isOrganizer(round, actorId)) throw refusal(PROBLEMS.organizerOnly);
+  return round;
+}
+
+export async function createRound(
+  services: Services,
+  session: Session,
+  roundId: string,
+  setup: RoundSetup,
+): Promise<Round> {
+  const changeId = randomUUID();
+  const change: PlayerChange = { type: 'round.create', roundId, setup, changeId, editedAt: services.now() };
+  const [{ error }] = await submitChanges(
+    services,
+    session,
+    roundId,
+    [{ sentId: changeId, change }],
+    'refuse',
+  );
+  if (error) throw error.key === PROBLEMS.notMember.key ? refusal(error) : new HttpError(400, error);
+  return readAsMember(services, session, roundId);
+}
+
+export const changeJoinCode = ({ rounds }: Services, { actorId }: Session, roundId: string): Promise<Round> =>
+  rounds.change(roundId, async ({ tx, edit }) =>
+    edit(roundId, actorId, { type: 'code.set', joinCode: await drawJoinCode(tx) }),
+  );
+
+/** Asked again, it gives the same settlement. */
+export const finishRound = (
+  { rounds }: Services,
+  { actorId }: Session,
+  roundId: string,
+  revision?: number,
+): Promise<Round> =>
+  rounds.change(roundId, async ({ draft, edit }) => {
+    const round = asOrganizer((await draft(roundId)).round, actorId);
+    return round.status === 'finished' ? round : edit(roundId, actorId, { type: 'round.finish', revision });
+  });
+
+export const discardRound = ({ rounds }: Services, { actorId }: Session, roundId: string): Promise<void> =>
+  rounds.change(roundId, async (scope) => {
+    const draft = await scope.draft(roundId);
+    if (asOrganizer(draft.round, actorId).status === 'finished') throw refusal(PROBLEMS.roundFinished);
+    draft.discard();
+  });

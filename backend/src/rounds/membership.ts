@@ -1,0 +1,31 @@
+// Reading and opening a round, which only its members may do.
+import { PROBLEMS } from '@carryover/core/protocol/problem';
+import { isMember, seatOf } from '@carryover/core/round/access';
+import type { Round } from '@carryover/core/round/round';
+import type { Session } from '../accounts/sessions';
+import type { Services } from '../services';
+import { Draft } from './draft';
+import { refusal } from './refusal';
+
+export function asMember(round: Round | null, actorId: string): Round {
+  if (!round) throw refusal(PROBLEMS.roundNotFound);
+  if (!isMember(round, actorId)) throw refusal(PROBLEMS.notMember);
+  return round;
+}
+
+export const readAsMember = async ({ rounds }: Services, session: Session, roundId: string): Promise<Round> =>
+  asMember(await rounds.read(roundId), session.actorId);
+
+/** Marks the member's seat as joined, and their phone as present. */
+export async function openRound(services: Services, session: Session, roundId: string): Promise<Round> {
+  const { actorId } = session;
+  const takeOwnSeat = (draft: Draft): Round => {
+    const seat = seatOf(asMember(draft.round, actorId), actorId);
+    if (seat) draft.edit({ type: 'seat.take', playerId: seat.playerId }, { actorId, now: services.now() });
+    return asMember(draft.round, actorId);
+  };
+  // Nearly every opening changes nothing, and so needs no lock.
+  const round = await readAsMember(services, session, roundId);
+  if (takeOwnSeat(new Draft(roundId, round)) === round) return round;
+  return services.rounds.change(roundId, async ({ draft }) => takeOwnSeat(await draft(roundId)));
+}

@@ -1,0 +1,163 @@
+// The SQL that reads and writes rounds.
+import type { ChangeResult } from '@carryover/core/protocol/rounds';
+import { isMember } from '@carryover/core/round/access';
+import { applyEvent, type RoundEvent } from '@carryover/core/round/events';
+import type { Round } from '@carryover/core/round/round';
+import { and, eq, inArray, isNotNull, lt, sql } from 'drizzle-orm';
+import { type Database, type Db, isUniqueViolation } from '../db/database';
+import { roundChanges, rounds, roundUsers } from '../db/schema/rounds';
+import type { Draft } from './draft';
+
+/** Bounds the events that a load replays on top of the snapshot. */
+const SNAPSHOT_EVERY = 128;
+
+export interface Loaded {
+  round: Round | null;
+  /** The events since the caller's copy, as far as they are still kept. */
+  missed: RoundEvent[];
+}
+
+type StoredRound = { status: string; snapshot: Round | null; events: RoundEvent[] | null };
+
+/** One statement, so the snapshot and events agree. It fetches only what `known` lacks. */
+export async function loadRound(db: Db, roundId: string, known: Round | undefined): Promise<Loaded> {
+  const { rows } = await db.execute<StoredRound>(sql`
+    select status,
+      case when snapshot_revision > ${known?.revision ?? 0} then snapshot end as snapshot,
+      (select json_agg(event order by c.revision) from round_changes c
+        where round_id = r.id and event is not null
+          and c.revision > coalesce(${known?.revision ?? null}, snapshot_revision)) as events
+    from rounds r where id = ${roundId}`);
+  const base = rows[0]?.snapshot ?? known;
+  if (!base || !rows[0] || rows[0].status === 'discarded') return { round: null, missed: [] };
+  const missed = rows[0].events ?? [];
+  return {
+    round: missed.filter(({ revision }) => revision > base.revision).reduce(applyEvent, base),
+    missed,
+  };
+}
+
+/** Holds the round until the transaction ends. Returns its revision, or undefined if there is no row. */
+export async function lockRound(tx: Db, roundId: string): Promise<number | undefined> {
+  const lock = async (): Promise<number | undefined> => {
+    const query = tx.select({ revision: rounds.revision }).from(rounds).where(eq(rounds.id, roundId));
+    return (await query.for('no key update'))[0]?.revision;
+  };
+  const revision = await lock();
+  if (revision !== undefined) return revision;
+  // There is no row to lock yet, and a retry may be creating it on another server.
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${roundId}, 0))`);
+  return lock();
+}
+
+export async function earlierAnswers(tx: Db, roundId: string, changeIds: string[]): Promise<ChangeResult[]> {
+  const { changeId, status, revision, error } = roundChanges;
+  const rows = await tx
+    .select({ changeId, status, revision, error })
+    .from(roundChanges)
+    .where(and(eq(roundChanges.roundId, roundId), inArray(changeId, changeIds)));
+  return rows.map(({ error, ...result }) => (error ? { ...result, error } : result));
+}
+
+/**
+ * The short way to store scores: one statement, which writes only if the round is still at the draft's
+ * starting revision and has seen none of its changes. False means that nothing was written.
+ */
+export async function appendScores(database: Database, { before, round, records }: Draft): Promise<boolean> {
+  if (!before || !round) return false;
+  const snapshotsUpTo = ({ revision }: Round): number => Math.floor(revision / SNAPSHOT_EVERY);
+  if (snapshotsUpTo(round) > snapshotsUpTo(before)) return false;
+  try {
+    const { rows } = await database.query({
+      name: 'append-scores',
+      text: `
+        with moved as (
+          update rounds set revision = $3
+          where id = $1 and revision = $2
+            and not exists (select from round_changes where round_id = $1 and change_id = any($4))
+          returning id)
+        insert into round_changes (round_id, change_id, status, revision, error, event)
+        select id, c.* from moved,
+          json_to_recordset($5::text::json) as c("changeId" text, status text, revision int, error json, event json)
+        returning revision`,
+      values: [
+        round.id,
+        before.revision,
+        round.revision,
+        records.map((r) => r.changeId),
+        JSON.stringify(records),
+      ],
+    });
+    return rows.length > 0;
+  } catch (error) {
+    if (isUniqueViolation(error)) return false;
+    throw error;
+  }
+}
+
+function userRows(round: Round | null): (typeof roundUsers.$inferInsert)[] {
+  if (!round) return [];
+  const links = [...round.players.flatMap((seat) => [seat, seat.madeFor]), ...round.formerPlayers];
+  const userIds = new Set([round.organizerId, ...links.flatMap((link) => link?.userId ?? [])]);
+  const { id: roundId, createdAt, finishedAt } = round;
+  return [...userIds].map((userId) => ({
+    roundId,
+    userId,
+    isMember: isMember(round, userId),
+    createdAt,
+    finishedAt,
+  }));
+}
+
+async function saveSnapshot(tx: Db, draft: Draft, round: Round): Promise<void> {
+  const { id, revision, status, joinCode } = round;
+  const row = { revision, status, joinCode, snapshot: round, snapshotRevision: revision };
+  if (draft.before) await tx.update(rounds).set(row).where(eq(rounds.id, id));
+  else await tx.insert(rounds).values({ id, ...row });
+
+  const users = userRows(round);
+  if (JSON.stringify(users) === JSON.stringify(userRows(draft.before))) return;
+  await tx.delete(roundUsers).where(eq(roundUsers.roundId, id));
+  await tx.insert(roundUsers).values(users);
+}
+
+async function saveDiscard(tx: Db, { id, revision }: Round): Promise<void> {
+  const tombstone = { status: 'discarded', revision: revision + 1, joinCode: null, snapshot: null } as const;
+  await tx.update(rounds).set(tombstone).where(eq(rounds.id, id));
+  await tx.delete(roundChanges).where(eq(roundChanges.roundId, id));
+  await tx.delete(roundUsers).where(eq(roundUsers.roundId, id));
+}
+
+/** The caller holds the round's lock. */
+export async function saveDraft(tx: Db, draft: Draft): Promise<void> {
+  const { roundId, before, round, records, appliedTypes } = draft;
+  if (!round) return before ? saveDiscard(tx, before) : undefined;
+  if (round !== before) await saveSnapshot(tx, draft, round);
+  if (records.length > 0)
+    await tx.insert(roundChanges).values(records.map((record) => ({ roundId, ...record })));
+  // Old events hold names that a deleted account must not leave behind, and a finished round needs none.
+  if (appliedTypes.has('seat.relink') || appliedTypes.has('round.finish')) {
+    const older = lt(roundChanges.revision, round.revision);
+    await tx
+      .update(roundChanges)
+      .set({ event: null })
+      .where(and(eq(roundChanges.roundId, roundId), isNotNull(roundChanges.event), older));
+  }
+}
+
+/** In a fixed order, so that two transactions lock them without deadlock. */
+export async function roundIdsMentioning(db: Db, userId: string): Promise<string[]> {
+  const rows = await db
+    .select({ id: roundUsers.roundId })
+    .from(roundUsers)
+    .where(eq(roundUsers.userId, userId));
+  return rows.map(({ id }) => id).sort();
+}
+
+/** Which of these rounds have moved past the revision given for them. */
+export async function movedRoundIds(db: Db, revisions: Record<string, number>): Promise<string[]> {
+  const { rows } = await db.execute<{ id: string }>(sql`
+    select key as id from json_each_text(${JSON.stringify(revisions)}::text::json)
+    where (select revision from rounds where id = key) > value::int`);
+  return rows.map(({ id }) => id);
+}

@@ -1,0 +1,162 @@
+// The only way to read or write a round. It keeps copies in memory, but checks each against the database.
+import { EventEmitter } from 'node:events';
+import { PROBLEMS } from '@carryover/core/protocol/problem';
+import type { Edit } from '@carryover/core/round/changes';
+import type { RoundEvent } from '@carryover/core/round/events';
+import type { Round } from '@carryover/core/round/round';
+import { LRUCache } from 'lru-cache';
+import type { Database, Db } from '../db/database';
+import type { Bus } from '../realtime/bus';
+import { freezeStats } from '../stats/freeze';
+import { Draft } from './draft';
+import { type AddressedNotice, noticesFor } from './notices';
+import { refusal } from './refusal';
+import { appendScores, loadRound, lockRound, roundIdsMentioning, saveDraft } from './storage';
+import { Turns } from './turns';
+
+/** Counted in cells and history lines, each some hundred bytes: about 12,000 foursomes. */
+const CACHE_SIZE = 1_200_000;
+
+/** A transaction in which rounds can be edited. They are stored at its end, and announced after its commit. */
+export interface RoundsTransaction {
+  tx: Db;
+  /** Locks the round. */
+  draft(roundId: string): Promise<Draft>;
+  /** Locks every round that mentions the account or placeholder. */
+  roundsOf(userId: string): Promise<Round[]>;
+  /** Returns the round as it then is. A refusal is thrown as an `HttpError`. */
+  edit(roundId: string, actorId: string, edit: Edit): Promise<Round>;
+}
+
+interface StoreEvents {
+  /** A later revision has been committed, here or on another server. Some events may be missing. */
+  advanced: [round: Round, events: RoundEvent[]];
+  gone: [roundId: string];
+}
+
+export class RoundStore extends EventEmitter<StoreEvents> {
+  private readonly turns = new Turns();
+  private readonly cache = new LRUCache<string, Round>({
+    maxSize: CACHE_SIZE,
+    sizeCalculation: (round) => 20 + round.players.length * round.holes + round.history.length,
+  });
+
+  constructor(
+    private readonly database: Database,
+    private readonly bus: Bus,
+    private readonly now: () => number,
+  ) {
+    super();
+  }
+
+  /** The newest copy in memory, which another server may have overtaken. */
+  lastKnown(roundId: string): Round | undefined {
+    return this.cache.get(roundId);
+  }
+
+  read(roundId: string): Promise<Round | null> {
+    return this.load(this.database.db, roundId);
+  }
+
+  async transaction<Result>(work: (scope: RoundsTransaction) => Promise<Result>): Promise<Result> {
+    const drafts = new Map<string, Promise<Draft>>();
+    const notices: AddressedNotice[] = [];
+    const result = await this.database.db.transaction(async (tx) => {
+      const result = await work(this.scope(tx, drafts));
+      for (const draft of await Promise.all(drafts.values())) {
+        await saveDraft(tx, draft);
+        if (draft.round?.status === 'finished' && draft.round !== draft.before)
+          await freezeStats(tx, draft.round);
+        notices.push(...(await noticesFor(tx, draft.before, draft.round)));
+      }
+      return result;
+    });
+    for (const draft of await Promise.all(drafts.values())) this.announce(draft);
+    for (const { userId, notice } of notices) this.bus.notify(userId, notice);
+    return result;
+  }
+
+  /** Work on one round waits its turn here, where waiting ties up no database connection. */
+  change<Result>(roundId: string, work: (scope: RoundsTransaction) => Promise<Result>): Promise<Result> {
+    return this.turns.take(roundId, () => this.transaction(work));
+  }
+
+  /**
+   * Like `change`, for work that only sets scores. `guess` judges them against the copy in memory; if that
+   * copy was current and the changes new, one statement stores them. Otherwise `work` runs under the lock.
+   */
+  changeScores<Result>(
+    roundId: string,
+    guess: (draft: Draft) => Result | undefined,
+    work: (scope: RoundsTransaction) => Promise<Result>,
+  ): Promise<Result> {
+    return this.turns.take(roundId, async () => {
+      const draft = new Draft(roundId, this.lastKnown(roundId) ?? null);
+      const result = guess(draft);
+      if (result === undefined || !(await appendScores(this.database, draft))) return this.transaction(work);
+      this.announce(draft);
+      return result;
+    });
+  }
+
+  idle(): Promise<unknown> {
+    return this.turns.idle();
+  }
+
+  private scope(tx: Db, drafts: Map<string, Promise<Draft>>): RoundsTransaction {
+    const draft = (roundId: string): Promise<Draft> => {
+      const locked = drafts.get(roundId) ?? this.lock(tx, roundId);
+      drafts.set(roundId, locked);
+      return locked;
+    };
+    return {
+      tx,
+      draft,
+      roundsOf: async (userId) => {
+        const locked = await Promise.all((await roundIdsMentioning(tx, userId)).map(draft));
+        return locked.flatMap(({ round }) => round ?? []);
+      },
+      edit: async (roundId, actorId, edit) => {
+        const locked = await draft(roundId);
+        const problem = locked.edit(edit, { actorId, now: this.now() });
+        if (problem) throw refusal(problem);
+        if (!locked.round) throw refusal(PROBLEMS.roundNotFound);
+        return locked.round;
+      },
+    };
+  }
+
+  private async lock(tx: Db, roundId: string): Promise<Draft> {
+    const revision = await lockRound(tx, roundId);
+    if (revision === undefined) return new Draft(roundId, null);
+    const known = this.lastKnown(roundId);
+    const round = known?.revision === revision ? known : await this.load(tx, roundId);
+    return new Draft(roundId, round, round === null);
+  }
+
+  private async load(db: Db, roundId: string): Promise<Round | null> {
+    const { round, missed } = await loadRound(db, roundId, this.lastKnown(roundId));
+    if (round) this.advance(round, missed);
+    else this.forget(roundId);
+    return round;
+  }
+
+  private advance(round: Round, events: RoundEvent[]): void {
+    if (round.revision <= (this.cache.peek(round.id)?.revision ?? 0)) return;
+    this.cache.set(round.id, round);
+    this.emit('advanced', round, events);
+  }
+
+  private forget(roundId: string): void {
+    this.cache.delete(roundId);
+    this.emit('gone', roundId);
+  }
+
+  private announce(draft: Draft): void {
+    const { roundId, before, round } = draft;
+    if (round === before) return;
+    if (round) this.advance(round, draft.events);
+    else this.forget(roundId);
+    if (before) this.bus.roundMoved(roundId, round?.revision ?? before.revision + 1);
+  }
+}

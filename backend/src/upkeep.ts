@@ -1,0 +1,74 @@
+// What a listening server does in the background.
+import { CLOSE_CODES } from '@carryover/core/protocol/socket';
+import { lt, sql } from 'drizzle-orm';
+import { tidyEmbedded } from './db/embedded';
+import { sessions } from './db/schema/accounts';
+import { rateLimits } from './db/schema/limits';
+import { PRESENCE_EVERY_MS } from './realtime/presence';
+import { Relay } from './realtime/relay';
+import { movedRoundIds } from './rounds/storage';
+import type { Services } from './services';
+
+const SWEEP_EVERY_MS = 3000;
+const TIDY_EVERY_MS = 60_000;
+
+/** Repeats a task until shutdown, never two runs at once. Returns the way to run it now. */
+function repeat(
+  { log, onClose }: Services,
+  everyMs: number,
+  name: string,
+  task: () => Promise<unknown>,
+): () => void {
+  let running: Promise<unknown> | undefined;
+  let failing = false;
+  const run = (): void => {
+    running ??= task()
+      .then(() => (failing = false))
+      .catch((err) => {
+        if (!failing) log.warn({ err }, `${name} failed, and will be tried again`);
+        failing = true;
+      })
+      .finally(() => (running = undefined));
+  };
+  const timer = setInterval(run, everyMs);
+  onClose(() => {
+    clearInterval(timer);
+    return running;
+  });
+  return run;
+}
+
+/** Finds what this server was never told, as when another is killed between a commit and its NOTIFY. */
+async function sweep({ db, hub, rounds }: Services): Promise<void> {
+  const listeners = hub.everyone();
+  if (listeners.length === 0) return;
+  const sessionIds = JSON.stringify(listeners.map(({ session }) => session.id));
+  const { rows } = await db.execute<{ id: string }>(sql`
+    select value as id from json_array_elements_text(${sessionIds}::text::json)
+    where not exists (select from ${sessions} where ${sessions.id} = value)`);
+  const ended = new Set(rows.map(({ id }) => id));
+  hub.drop(
+    listeners.filter(({ session }) => ended.has(session.id)),
+    CLOSE_CODES.sessionEnded,
+  );
+  for (const roundId of await movedRoundIds(db, hub.revisions())) await rounds.read(roundId);
+}
+
+export async function startUpkeep(services: Services): Promise<void> {
+  const { config, db, bus, log, presence, onClose } = services;
+  repeat(services, TIDY_EVERY_MS, 'Tidying the database', async () => {
+    await db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
+    if (!config.databaseUrl) await tidyEmbedded(db);
+  });
+  if (!config.databaseUrl) return;
+
+  const relay = new Relay(config.databaseUrl, bus, log);
+  onClose(() => relay.close());
+  await relay.connect();
+  onClose(() => presence.withdraw().catch((err) => log.warn({ err }, 'Could not withdraw presence')));
+  repeat(services, PRESENCE_EVERY_MS, 'Sharing presence', () => presence.share());
+  bus.on(
+    'gap',
+    repeat(services, SWEEP_EVERY_MS, 'Catching up with other servers', () => sweep(services)),
+  );
+}

@@ -64,7 +64,7 @@ test('a browser gives its token as a subprotocol, which is not echoed; the query
 });
 
 test('connecting marks the seat as joined and the phone as present, until it goes', async () => {
-  const { id } = await liveRound(ana, [ana, 'Cy', 'Dee', 'Eli', ben]);
+  const { id } = await liveRound(ana, [ana, 'Cy', 'Dee', 'Eli', ben, 'Flo']);
   const present = async () => (await ana.get(`/rounds/${id}/presence`)).body.connected;
   const first = await connect(ben, id);
   expect(await present()).toEqual(['Ben']);

@@ -4,10 +4,10 @@ import type { PlayerChange } from '@carryover/core/round/changes';
 import { LIMITS } from '@carryover/core/round/limits';
 import { badField } from '@carryover/core/round/validation';
 import { changeSchema } from '@carryover/core/schemas/changes';
-import { epochMs } from '@carryover/core/schemas/fields';
+import { epochMs, problemFrom } from '@carryover/core/schemas/fields';
 import { z } from 'zod';
 import { HttpError } from '../errors';
-import { checkInput, parseInput } from '../middleware/input';
+import { checkInput } from '../middleware/input';
 
 /** `sentId` is the change's id exactly as it came, by which the phone knows the answer. */
 export type Submission = { sentId: string } & ({ change: PlayerChange } | { error: Problem });
@@ -20,6 +20,13 @@ const batchSchema = z.object({ sentAt: epochMs.nullish(), changes: changeList })
 
 const scoresSchema = z.object({ sentAt: z.unknown().optional(), scores: changeList });
 
+/** Unlike `parseInput`, this does not look inside the changes. */
+function parseEnvelope<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+  const { data, error } = schema.safeParse(input);
+  if (error) throw new HttpError(400, problemFrom(error));
+  return data;
+}
+
 export function sentIdOf(input: unknown): string {
   const id = (input as { changeId?: unknown } | null)?.changeId;
   return typeof id === 'string' ? id.slice(0, LIMITS.idLength) : '';
@@ -27,7 +34,7 @@ export function sentIdOf(input: unknown): string {
 
 /** Puts each `editedAt` on the server's clock, and never in its future. */
 export function readBatch(input: unknown, now: number): Submission[] {
-  const { sentAt, changes } = parseInput(batchSchema, input);
+  const { sentAt, changes } = parseEnvelope(batchSchema, input);
   const clockError = (sentAt ?? now) - now;
   return changes.map((sent) => {
     const checked = checkInput<PlayerChange>(changeSchema, sent);
@@ -39,7 +46,7 @@ export function readBatch(input: unknown, now: number): Submission[] {
 
 /** `PUT /rounds/:id/scores` has no queue behind it, so there a malformed score fails the request. */
 export function readScores(input: unknown, now: number): Submission[] {
-  const { sentAt, scores } = parseInput(scoresSchema, input);
+  const { sentAt, scores } = parseEnvelope(scoresSchema, input);
   const changes = scores.map((score) => ({ ...(typeof score === 'object' && score), type: 'score.set' }));
   const submissions = readBatch({ sentAt, changes }, now);
   for (const [index, submission] of submissions.entries()) {

@@ -32,9 +32,9 @@ function guestIdFor(session: Session | null, roundId: string, joinKey: string = 
 }
 
 /** The open seat of a placeholder that has this user's phone number. */
-async function seatMadeFor(tx: Db, round: Round, phone: string): Promise<string | undefined> {
+async function seatMadeFor(tx: Db, round: Round, phone: string | null): Promise<string | undefined> {
   const seats = round.players.filter((seat) => seat.kind === 'placeholder' && isOpenSeat(seat));
-  if (seats.length === 0) return undefined;
+  if (seats.length === 0 || phone === null) return undefined;
   const placeholderIds = seats.flatMap((seat) => seat.userId ?? []);
 
   const [match] = await tx
@@ -87,7 +87,7 @@ export function joinRound(
   });
 }
 
-/** The guest's token is left to open nothing, so asking again changes nothing and gives the same reply. */
+/** The guest's token is left with no seat, so asking again is harmless. */
 export async function adoptSeat(
   services: Services,
   { userId }: UserSession,

@@ -51,6 +51,18 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "presence" (
+	"round_id" text NOT NULL,
+	"server_id" text NOT NULL,
+	"actor_ids" text[] NOT NULL,
+	CONSTRAINT "presence_round_id_server_id_pk" PRIMARY KEY("round_id","server_id")
+);
+--> statement-breakpoint
+CREATE TABLE "servers" (
+	"id" text PRIMARY KEY NOT NULL,
+	"seen_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "round_changes" (
 	"round_id" text NOT NULL,
 	"change_id" text NOT NULL,
@@ -77,7 +89,7 @@ CREATE TABLE "rounds" (
 	"join_code" text,
 	"snapshot" json,
 	"snapshot_revision" integer NOT NULL,
-	"created_at" bigint NOT NULL
+	CONSTRAINT "rounds_joinCode_unique" UNIQUE("join_code")
 );
 --> statement-breakpoint
 CREATE TABLE "frozen_totals" (
@@ -101,6 +113,7 @@ ALTER TABLE "users" ADD CONSTRAINT "users_created_by_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "users" ADD CONSTRAINT "users_claimed_by_users_id_fk" FOREIGN KEY ("claimed_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_placeholder_id_users_id_fk" FOREIGN KEY ("placeholder_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presence" ADD CONSTRAINT "presence_server_id_servers_id_fk" FOREIGN KEY ("server_id") REFERENCES "public"."servers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "round_users" ADD CONSTRAINT "round_users_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "email_links_user_id_index" ON "email_links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -111,9 +124,8 @@ CREATE UNIQUE INDEX "users_phone_owner" ON "users" USING btree ("phone_hash") WH
 CREATE UNIQUE INDEX "users_one_placeholder" ON "users" USING btree ("created_by","phone_hash");--> statement-breakpoint
 CREATE INDEX "invites_invited_by_index" ON "invites" USING btree ("invited_by");--> statement-breakpoint
 CREATE INDEX "invites_placeholder_id_index" ON "invites" USING btree ("placeholder_id");--> statement-breakpoint
+CREATE INDEX "presence_server_id_index" ON "presence" USING btree ("server_id");--> statement-breakpoint
 CREATE INDEX "round_changes_events" ON "round_changes" USING btree ("round_id","revision") WHERE event is not null;--> statement-breakpoint
 CREATE INDEX "round_users_user_id_finished_at_round_id_index" ON "round_users" USING btree ("user_id","finished_at","round_id");--> statement-breakpoint
 CREATE INDEX "round_users_user_id_created_at_index" ON "round_users" USING btree ("user_id","created_at");--> statement-breakpoint
-CREATE UNIQUE INDEX "rounds_open_code" ON "rounds" USING btree ("join_code") WHERE status in ('setup', 'live');--> statement-breakpoint
-CREATE INDEX "rounds_join_code_created_at_index" ON "rounds" USING btree ("join_code","created_at");--> statement-breakpoint
 CREATE INDEX "user_results_user_id_finished_at_index" ON "user_results" USING btree ("user_id","finished_at");

@@ -14,7 +14,8 @@ export default function RootLayout(): ReactElement {
     <AppProvider>
       <Frame>
         <Stack
-          screenOptions={{ headerShown: false }}
+          // A back swipe from anywhere but the edge would fight the swipe between holes.
+          screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
           screenLayout={({ route, children }) => <Guard route={route}>{children}</Guard>}
         />
         <BreakdownHost />

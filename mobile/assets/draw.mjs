@@ -1,4 +1,5 @@
 // Draws the icon, splash and favicon beside this file: `node mobile/assets/draw.mjs`.
+import { Buffer } from 'node:buffer';
 import { join } from 'node:path';
 import sharp from 'sharp';
 
@@ -8,7 +9,7 @@ const GOLD = '#d4a93f';
 const mark = (color) => `
   <path d="M 745 745 A 330 330 0 1 1 745 279" fill="none" stroke="${color}" stroke-width="64" />
   <rect x="432" y="330" width="26" height="380" rx="13" fill="${color}" />
-  <path d="M 478 430 L 594 334 L 710 430 L 594 526 Z" fill="${color}" />
+  <path d="M 452 430 L 574 334 L 696 430 L 574 526 Z" fill="${color}" />
   <ellipse cx="445" cy="706" rx="78" ry="20" fill="${color}" />`;
 
 const PICTURES = {

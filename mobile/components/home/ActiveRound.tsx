@@ -7,6 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import type { OpenRound } from '@/lib/home/openRounds';
+import { roundPath } from '@/lib/links/paths';
 import { radius, space, themedStyles } from '@/lib/theme';
 
 export const statusOf = ({ isLive, hole }: OpenRound): string =>
@@ -20,7 +21,7 @@ export function ActiveRound({ round }: { round: OpenRound }): ReactElement {
     <View>
       <Tap
         label={`${action}: ${courseName}, ${statusOf(round)}`}
-        onPress={() => router.push(`/round/${id}`)}
+        onPress={() => router.push(roundPath(id))}
         style={styles.card}
       >
         <Badge title={statusOf(round)} tone={isLive ? 'win' : 'accent'} style={styles.badge} />

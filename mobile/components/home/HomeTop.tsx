@@ -10,6 +10,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { greeting } from '@/lib/home/describe';
 import type { OpenRound } from '@/lib/home/openRounds';
+import { roundPath } from '@/lib/links/paths';
 import { useUser } from '@/lib/session/useSession';
 import { space, toggleTheme, useColors, useThemeName } from '@/lib/theme';
 import { ActiveRound, statusOf } from './ActiveRound';
@@ -43,7 +44,7 @@ export function HomeTop({ open, invitations, hasPastRounds }: HomeTopProps): Rea
               key={round.id}
               title={round.courseName}
               detail={`${statusOf(round)} · ${round.company}`}
-              onPress={() => router.push(`/round/${round.id}`)}
+              onPress={() => router.push(roundPath(round.id))}
             />
           ))}
         </Section>

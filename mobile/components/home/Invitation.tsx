@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { problemOf } from '@/lib/api/errors';
 import { ROUNDS_KEY, roundsApi } from '@/lib/api/rounds';
 import { describeCompany } from '@/lib/home/describe';
+import { roundPath } from '@/lib/links/paths';
 import { space } from '@/lib/theme';
 
 export function Invitation({ round }: { round: RoundSummary }): ReactElement {
@@ -58,7 +59,7 @@ export function Invitation({ round }: { round: RoundSummary }): ReactElement {
           compact
           title="Open →"
           label={`Open ${courseName}`}
-          onPress={() => router.push(`/round/${id}`)}
+          onPress={() => router.push(roundPath(id))}
           style={styles.fill}
         />
       </View>

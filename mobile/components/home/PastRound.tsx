@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { describeCompany } from '@/lib/home/describe';
+import { roundPath } from '@/lib/links/paths';
 import { space } from '@/lib/theme';
 
 export function PastRound({ round }: { round: RoundSummary }): ReactElement {
@@ -20,7 +21,7 @@ export function PastRound({ round }: { round: RoundSummary }): ReactElement {
     <Card style={styles.card}>
       <Tap
         label={`${courseName}, ${format(playedAt, 'PPP')}, ${detail}`}
-        onPress={() => router.push(`/round/${id}/settlement`)}
+        onPress={() => router.push(roundPath(id, 'finished'))}
         style={styles.round}
       >
         <View style={styles.date}>

@@ -12,6 +12,7 @@ import { mayDiscard } from '@/components/ui/mayDiscard';
 import { Screen } from '@/components/ui/Screen';
 import { ErrorText } from '@/components/ui/States';
 import { useSystemBack } from '@/components/ui/useSystemBack';
+import { roundPath } from '@/lib/links/paths';
 import { createRound } from '@/lib/round/actions';
 import { describeLayout } from '@/lib/setup/courseText';
 import {
@@ -91,7 +92,7 @@ export function NewRound({ user }: { user: Profile }): ReactElement {
     if (step < STEPS.games || 'problem' in reviewed) return goTo(step + 1);
     const created = createRound(reviewed.setup);
     if (created.status === 'refused') return setProblem(created.error);
-    router.replace(`/round/${created.roundId}/lobby`);
+    router.replace(roundPath(created.roundId, 'setup'));
     forgetDraft();
   }
 

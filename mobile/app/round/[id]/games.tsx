@@ -7,13 +7,14 @@ import { Button } from '@/components/ui/Button';
 import { goBack } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { roundPath } from '@/lib/links/paths';
 import { submit } from '@/lib/round/actions';
 import { useCurrentRound } from '@/lib/round/currentRound';
 
 export default function GamesRoute(): ReactElement {
   const { round, viewer } = useCurrentRound();
   const canEdit = viewer.isOrganizer && round.status !== 'finished';
-  const href = `/round/${round.id}`;
+  const href = roundPath(round.id, round.status);
 
   const edit: EditGames = (change) => {
     const outcome = submit(round.id, change);

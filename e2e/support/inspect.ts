@@ -2,8 +2,8 @@
 import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
-import { THEME_KEY, type ThemeName } from '../../mobile/lib/theme/tokens';
-import { SIZES } from './phone';
+import type { ThemeName } from '../../mobile/lib/theme/tokens';
+import { SIZES, THEME_KEY } from './phone';
 
 /** Changes the theme as another tab would, so the screen keeps its state. */
 async function showTheme(page: Page, theme: ThemeName): Promise<void> {

@@ -1,11 +1,13 @@
 // Opens the web app as one more phone: its own storage, a touch screen, and a session if it is given one.
 import type { JoinReply } from '@carryover/core/protocol/joining';
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
-import { KEYS, type Saved } from '../../mobile/lib/sync/disk';
-import { THEME_KEY, type ThemeName } from '../../mobile/lib/theme/tokens';
+import type { Saved } from '../../mobile/lib/sync/disk';
+import type { ThemeName } from '../../mobile/lib/theme/tokens';
 import type { TestUser } from './api';
 
 export const SIZES = { regular: { width: 390, height: 844 }, small: { width: 375, height: 667 } };
+
+export const THEME_KEY = 'carryover.theme';
 
 export interface PhoneOptions {
   user?: TestUser;
@@ -30,7 +32,7 @@ function savedItems({ user, guest, theme }: PhoneOptions): Map<string, string> {
   };
   if (user) {
     const { token, ...profile } = user;
-    save(KEYS.user, { kind: 'user', user: profile }, user.id, token);
+    save('carryover/v1/user', { kind: 'user', user: profile }, user.id, token);
   }
   if (guest?.guestId && guest.token) {
     const pass = {
@@ -39,7 +41,7 @@ function savedItems({ user, guest, theme }: PhoneOptions): Map<string, string> {
       accountId: null,
       use: 'current',
     } as const;
-    save(KEYS.pass(pass.guestId), { kind: 'pass', pass }, pass.guestId, guest.token);
+    save(`carryover/v1/pass/${pass.guestId}`, { kind: 'pass', pass }, pass.guestId, guest.token);
   }
   return items;
 }

@@ -36,8 +36,7 @@ async function buildServer() {
       ].join('\n'),
     },
   });
-  if (existsSync(join(root, 'backend/migrations')))
-    cpSync(join(root, 'backend/migrations'), join(dist, 'migrations'), { recursive: true });
+  cpSync(join(root, 'backend/migrations'), join(dist, 'migrations'), { recursive: true });
 }
 
 async function buildWeb() {

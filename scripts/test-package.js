@@ -4,10 +4,10 @@ import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { freePort } from '../backend/test/ports.ts';
 import { root } from './steps.js';
 
 const folder = mkdtempSync(join(tmpdir(), 'carryover-package-'));
@@ -16,14 +16,6 @@ const env = Object.fromEntries(
 );
 const npm = (cwd, ...args) =>
   execFileSync('npm', args, { cwd, env, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
-
-async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
 
 async function checkServes(url) {
   for (let tries = 0; !(await fetch(`${url}/health`).catch(() => null))?.ok; tries += 1) {

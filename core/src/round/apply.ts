@@ -47,6 +47,9 @@ const EDITS: { [Type in EditType]: [Who, Handler<Type>] } = {
 /** Deleting an account must be able to take its owner out of finished rounds. */
 const AFTER_THE_FINISH: EditType[] = ['seat.relink', 'organizer.set'];
 
+/** These give an actor's rights to another actor, or end them, so none lapse. */
+const MOVE_OWN_RIGHTS: Edit['type'][] = ['seat.adopt', 'seat.relink'];
+
 function barred(round: Round, type: EditType, actorId: string): Problem | null {
   const [who] = EDITS[type];
   const known = who === 'server' || (who === 'keeper' ? maySubmit(round, actorId) : isMember(round, actorId));
@@ -77,8 +80,7 @@ export function applyChange(round: Round | null, change: Change, author: Author)
   if (!round) return { status: 'applied', round: verdict.round };
 
   const { note, correction } = verdict;
-  const handsOver =
-    verdict.round.players !== round.players && !AFTER_THE_FINISH.includes(change.type as EditType);
+  const handsOver = verdict.round.players !== round.players && !MOVE_OWN_RIGHTS.includes(change.type);
   const edited = handsOver ? withLapsedRights(round, verdict.round, author.now) : verdict.round;
   if (note === undefined) return { status: 'applied', round: edited };
   const by = (seatOf(edited, author.actorId) ?? seatOf(round, author.actorId))?.playerId ?? null;

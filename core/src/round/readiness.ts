@@ -1,12 +1,9 @@
 // Whether a round and its games can be played as they stand.
-import { gameTitle, lineupProblem } from '../games/index';
+import { gameTitle, lineupProblem, playersOf } from '../games/index';
 import type { Problem } from '../protocol/problem';
 import { foursomeNumbers } from './access';
 import type { Card, Game, Player } from './card';
 import { displayNames, listed } from './names';
-
-export const playersOf = <Member extends Player>(players: readonly Member[], game: Game): Member[] =>
-  players.filter((player) => game.playerIds.includes(player.playerId));
 
 const namesOf = (players: Player[], some: Player[]): string =>
   listed(some.map((player) => displayNames(players).get(player.playerId) ?? player.name));

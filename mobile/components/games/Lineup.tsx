@@ -2,7 +2,7 @@
 import { GAMES, lineupProblem } from '@carryover/core/games/index';
 import { foursomeNumbers } from '@carryover/core/round/access';
 import { shortNames } from '@carryover/core/round/names';
-import { playersOf } from '@carryover/core/round/readiness';
+import { playersOf } from '@carryover/core/games/index';
 import type { Seat } from '@carryover/core/round/round';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 // The organizer adds, changes and removes games.
-import { gameTitle } from '../../games/index';
+import { gameTitle, playersOf } from '../../games/index';
 import { formatMoney } from '../../money/format';
 import type { Problem } from '../../protocol/problem';
 import type { Game, GameOptions } from '../card';
@@ -7,7 +7,7 @@ import { mention } from '../history';
 import { isComplete, playingOrder, positionOf } from '../holes';
 import { LIMITS } from '../limits';
 import { listed } from '../names';
-import { playersOf, unplayable } from '../readiness';
+import { unplayable } from '../readiness';
 import type { Round } from '../round';
 import { gameProblem, TOO_MANY_GAMES } from '../validation';
 import { hasScores, holesBehind, withEveryoneIn, withGame, withSeat } from './seating';

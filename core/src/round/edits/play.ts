@@ -1,5 +1,6 @@
 // Scores, presses and Cube calls: the edits made by whoever keeps the card.
 import { cubeCallProblem } from '../../games/cube';
+import { playersOf } from '../../games/index';
 import { canStartPress } from '../../games/nassau';
 import { sideOf } from '../../games/sides';
 import { PROBLEMS, type Problem } from '../../protocol/problem';
@@ -10,7 +11,6 @@ import { withCell } from '../events';
 import { mention } from '../history';
 import { isComplete, ordinal, slotOf } from '../holes';
 import { LIMITS } from '../limits';
-import { playersOf } from '../readiness';
 import type { RecordedCubeEvent, Round, Stamp } from '../round';
 import { badField, holeProblem, strokesProblem, within } from '../validation';
 import { ALREADY_SO, NO_SUCH_GAME, NO_SUCH_PLAYER, type Handler } from './verdict';

@@ -120,7 +120,8 @@ describe('a seat', () => {
     table.score('phone-B', 'B', 1, 4);
     table.must('sam', { type: 'seat.adopt', guestId: 'phone-B', account: sam });
     expect(seatOf(table.round, 'sam')).toMatchObject({ playerId: 'B', handicap: 0 });
-    expect([table.round.scores.B[0], isMember(table.round, 'phone-B')]).toEqual([4, false]);
+    expect(table.score('phone-B', 'B', 1, 9, { seenRevision: 0 })).toBe('round.notMember');
+    expect(table.round.scores.B[0]).toBe(4);
   });
 
   it('takes in a duplicate who has no scores', () => {

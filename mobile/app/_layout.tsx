@@ -5,6 +5,7 @@ import { AlertsHost } from '@/components/alerts/AlertsHost';
 import { BreakdownHost } from '@/components/money/BreakdownHost';
 import { Frame } from '@/components/shell/Frame';
 import { Guard } from '@/components/shell/Guard';
+import '@/lib/links/laterScript';
 import { AppProvider } from '@/lib/store/AppProvider';
 
 export { Crashed as ErrorBoundary } from '@/components/shell/Crashed';

@@ -3,6 +3,7 @@ import type { Router } from 'express';
 import type { Services } from '../services';
 import { authRoutes } from './auth';
 import { healthRoutes } from './health';
+import { inviteRoutes } from './invites';
 import { joiningRoutes } from './joining';
 import { meRoutes } from './me';
 import { peopleRoutes } from './people';
@@ -13,6 +14,7 @@ export const API_ROUTERS: ((services: Services) => Router)[] = [
   healthRoutes,
   roundRoutes,
   joiningRoutes,
+  inviteRoutes,
   authRoutes,
   meRoutes,
   peopleRoutes,

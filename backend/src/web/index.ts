@@ -5,6 +5,7 @@ import { Router } from 'express';
 import type { Services } from '../services';
 import { appLinkFiles } from './appLinks';
 import { webFiles } from './files';
+import { linkPages } from './linkPages';
 
 /** Under these, an unknown path is a 404 and never the app's page. */
 const NOT_A_SCREEN =
@@ -17,6 +18,7 @@ export function webApp(services: Services): Router {
   if (!existsSync(pageFile)) return router;
   const page = readFileSync(pageFile, 'utf8');
 
+  router.use(linkPages(services, readFileSync(join(config.webDir, 'link.html'), 'utf8')));
   router.use(webFiles(config.webDir));
   router.get('/{*path}', ({ path }, response, next) => {
     if (NOT_A_SCREEN.test(path) || extname(path) !== '') return next();

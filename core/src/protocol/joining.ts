@@ -82,4 +82,6 @@ export interface InvitePreviewReply {
 export const FIRST_PAINT_ID = 'first-paint';
 
 /** What the link's look-up answers a caller who has no token. */
-export type FirstPaint = { path: string } & ({ reply: PreviewReply | InvitePreviewReply } | ErrorReply);
+export type FirstPaint = { path: string } & (
+  { reply: PreviewReply | InvitePreviewReply } | (ErrorReply & { status: number })
+);

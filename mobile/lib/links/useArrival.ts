@@ -17,7 +17,7 @@ async function lookUp(link: JoinLink, signedIn: boolean): Promise<PreviewReply |
   const painted = takeFirstPaint(pathOf(link));
   // The page was asked for without a token, so its answer cannot know an account's rounds.
   if (painted && !signedIn) {
-    if ('error' in painted) throw new ApiError('refused', null, painted.error);
+    if ('error' in painted) throw new ApiError('refused', painted.status, painted.error);
     return painted.reply;
   }
   return 'code' in link ? joiningApi.previewCode(link.code) : joiningApi.previewInvite(link.inviteToken);

@@ -1,0 +1,2 @@
+// The phone app is one bundle, with nothing left to load later.
+export {};

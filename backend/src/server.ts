@@ -1,4 +1,5 @@
 // The package's one command. With no arguments it serves.
+import { releaseNumberCommand } from './cli/releaseNumber';
 import { serve } from './cli/serve';
 import { isOutage } from './db/database';
 import { OperatorError, rootCause } from './errors';
@@ -11,6 +12,11 @@ interface Command {
 
 const COMMANDS: Record<string, Command> = {
   serve: { operands: [], summary: 'Serve the API and the web app (the default)', run: serve },
+  'release-number': {
+    operands: ['PHONE'],
+    summary: 'Free a number that the wrong person registered',
+    run: releaseNumberCommand,
+  },
 };
 
 const usage = (): string =>

@@ -18,12 +18,12 @@ const PURPOSES = {
 // 132 bits, and short enough that the link's line needs no wrapping in a mail.
 const TOKEN_LENGTH = 22;
 
-export const LINK_SPENT = { key: 'link.spent', message: 'This link has expired or was already used' };
+const LINK_SPENT = { key: 'link.spent', message: 'This link has expired or was already used' };
 
 /** Returns the address to email. */
 export async function issueLink(
   { db, config, now }: Services,
-  link: Pick<EmailLink, 'purpose' | 'userId' | 'placeholderId'>,
+  link: Omit<typeof emailLinks.$inferInsert, 'id' | 'expiresAt'>,
 ): Promise<string> {
   const { page, lifeMs } = PURPOSES[link.purpose];
   const token = newToken().slice(0, TOKEN_LENGTH);

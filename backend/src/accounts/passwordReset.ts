@@ -13,7 +13,7 @@ import { findUser, profileOf } from './users';
 export async function emailResetLink(services: Services, email: string): Promise<void> {
   const user = await findUser(services.db, eq(users.email, email));
   if (!user) return;
-  const link = await issueLink(services, { purpose: 'reset', userId: user.id, placeholderId: null });
+  const link = await issueLink(services, { purpose: 'reset', userId: user.id });
   await sendMail(services.config, email, resetLetter(link));
 }
 

@@ -23,7 +23,7 @@ const EMAIL_TAKEN = {
   message: 'That email has an account. Sign in instead.',
 };
 
-export const PHONE_TAKEN = {
+const PHONE_TAKEN = {
   key: 'phone.taken',
   field: 'phone',
   message:
@@ -32,9 +32,9 @@ export const PHONE_TAKEN = {
 
 const WRONG_SIGN_IN = { key: 'signIn.wrong', message: 'Wrong email or password' };
 
-export async function signUp({ db, now }: Services, form: SignUpRequest): Promise<SignUpReply> {
+export async function signUp({ db, config, now }: Services, form: SignUpRequest): Promise<SignUpReply> {
   const { name, email, homeClub } = form;
-  const phone = requirePhone(form.phone, form.region ?? 'US');
+  const phone = requirePhone(form.phone, form.region ?? config.defaultRegion);
   const passwordHash = await hashPassword(form.password);
   return db.transaction(async (tx) => {
     const phoneIsFree = !(await ownerOfPhone(tx, phone));

@@ -2,6 +2,7 @@
 import type { Router } from 'express';
 import type { Services } from '../services';
 import { authRoutes } from './auth';
+import { claimRoutes } from './claims';
 import { healthRoutes } from './health';
 import { inviteRoutes } from './invites';
 import { joiningRoutes } from './joining';
@@ -16,6 +17,7 @@ export const API_ROUTERS: ((services: Services) => Router)[] = [
   joiningRoutes,
   inviteRoutes,
   authRoutes,
+  claimRoutes,
   meRoutes,
   peopleRoutes,
   statsRoutes,

@@ -12,12 +12,12 @@ import { parseInput } from '../middleware/input';
 import type { Services } from '../services';
 
 export function peopleRoutes(services: Services): Router {
-  const { db, limiter } = services;
+  const { db, config, limiter } = services;
   const router = Router();
 
   router.post('/people/lookup', async (request, response) => {
     const { userId } = await requireUser(services, request);
-    const { phone, region = 'US' } = parseInput(lookupInput, request.body);
+    const { phone, region = config.defaultRegion } = parseInput(lookupInput, request.body);
     const e164 = requirePhone(phone, region);
     await limiter.spend(RATES.lookupsByUser, userId);
     const owner = await ownerOfPhone(db, e164);

@@ -8,16 +8,16 @@ import { Section } from '@/components/ui/Section';
 import { ErrorText } from '@/components/ui/States';
 import { accountsApi } from '@/lib/api/accounts';
 import { problemOf } from '@/lib/api/errors';
-import { signOut } from '@/lib/session/actions';
+import { forgetAccount, signOut } from '@/lib/session/actions';
 import { useUnsentCount } from '@/lib/session/useSession';
 import { toast } from '@/lib/toast';
 
-export function Leaving(): ReactElement {
+export function Leaving({ userId }: { userId: string }): ReactElement {
   const unsent = useUnsentCount();
   const deletion = useMutation({
     mutationFn: accountsApi.deleteAccount,
     async onSuccess() {
-      await signOut();
+      await forgetAccount(userId);
       toast('Your account is deleted');
     },
   });

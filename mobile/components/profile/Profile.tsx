@@ -43,7 +43,7 @@ export function Profile(): ReactElement | null {
       <Section label="Theme">
         <Segmented label="Theme" options={THEMES} value={theme} onChange={setTheme} />
       </Section>
-      <Leaving />
+      <Leaving userId={user.id} />
     </Screen>
   );
 }

@@ -39,6 +39,8 @@ export const users = pgTable(
     /** A claimed placeholder stays, with the seats that it gave up, so that the claim can be undone. */
     claimedBy: text().references((): AnyPgColumn => users.id, { onDelete: 'cascade' }),
     claimedAt: epochMs(),
+    /** Whom the claimant proved to know: the adder or a stand-in. They are told, and can undo it. */
+    witnessId: text().references((): AnyPgColumn => users.id, { onDelete: 'set null' }),
     claimedSeats: json().$type<SeatAddress[]>(),
     /** After an undone claim the adder's number proves nothing, as the wrong person may know it. */
     needsInvite: boolean().notNull().default(false),
@@ -46,6 +48,7 @@ export const users = pgTable(
   (table) => [
     index().on(table.phoneHash),
     index().on(table.claimedBy),
+    index().on(table.witnessId),
     uniqueIndex('users_phone_owner')
       .on(table.phoneHash)
       .where(sql`owns_phone`),
@@ -65,11 +68,12 @@ export const emailLinks = pgTable(
     userId: text()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    /** The placeholder that a claim's proof was for. */
+    /** What a claim's proof showed. */
     placeholderId: text().references(() => users.id, { onDelete: 'cascade' }),
+    witnessId: text().references(() => users.id, { onDelete: 'set null' }),
     expiresAt: epochMs().notNull(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.placeholderId), index().on(table.witnessId)],
 );
 
 /** A user's session has `userId`. A guest's has `guestId` and the one round that it opens. */

@@ -1,0 +1,61 @@
+// Editing an account, and deleting one.
+import type { Profile, ProfileEdit } from '@carryover/core/protocol/accounts';
+import type { Round, SeatLink } from '@carryover/core/round/round';
+import { and, eq, isNull } from 'drizzle-orm';
+import { sessions, users } from '../db/schema/accounts';
+import { roundUsers } from '../db/schema/rounds';
+import type { RoundsTransaction } from '../rounds/store';
+import type { Services } from '../services';
+import { endSessions } from './sessions';
+import { accountOf, profileOf, seatLinkOf } from './users';
+
+const FORMER_PLAYER: SeatLink = { name: 'Former player', kind: 'guest', userId: null };
+
+/** A new name shows in open rounds. A finished card stays as it was played. */
+export const editProfile = ({ rounds }: Services, userId: string, fields: ProfileEdit): Promise<Profile> =>
+  rounds.transaction(async ({ tx, edit }) => {
+    const before = await accountOf(tx, userId);
+    if (Object.keys(fields).length > 0) await tx.update(users).set(fields).where(eq(users.id, userId));
+    const user = { ...before, ...fields };
+    if (user.name !== before.name) {
+      const open = await tx
+        .select({ id: roundUsers.roundId })
+        .from(roundUsers)
+        .where(and(eq(roundUsers.userId, userId), isNull(roundUsers.finishedAt)))
+        .orderBy(roundUsers.roundId);
+      for (const { id } of open)
+        await edit(id, userId, { type: 'seat.relink', fromUserId: userId, to: seatLinkOf(user) });
+    }
+    return profileOf(user);
+  });
+
+/** An account that has joined, else one that was invited, else a guest who holds a seat. */
+function heirIn({ players }: Round): string | undefined {
+  const accounts = players.filter(({ kind }) => kind === 'account');
+  const account = accounts.find(({ holderId }) => holderId !== null) ?? accounts.at(0);
+  return account?.userId ?? players.find(({ holderId }) => holderId !== null)?.holderId ?? undefined;
+}
+
+/** Their seats keep their scores and money, so everyone else's history still sums to zero. */
+async function leaveRounds({ roundsOf, edit, draft }: RoundsTransaction, userId: string): Promise<void> {
+  for (const { id } of await roundsOf(userId)) {
+    const round = await edit(id, userId, { type: 'seat.relink', fromUserId: userId, to: FORMER_PLAYER });
+    if (round.organizerId !== userId) continue;
+    const heir = heirIn(round);
+    if (heir !== undefined) await edit(id, userId, { type: 'organizer.set', actorId: heir });
+    else if (round.status !== 'finished') (await draft(id)).discard();
+  }
+}
+
+/** Placeholders that the user added stay. Those that they claimed hold their number, so they go too. */
+export async function deleteAccount({ rounds, bus }: Services, userId: string): Promise<void> {
+  const ended = await rounds.transaction(async (scope) => {
+    const { tx } = scope;
+    const claimed = await tx.select({ id: users.id }).from(users).where(eq(users.claimedBy, userId));
+    for (const id of [userId, ...claimed.map((placeholder) => placeholder.id)]) await leaveRounds(scope, id);
+    const sessionIds = await endSessions(tx, eq(sessions.userId, userId));
+    await tx.delete(users).where(eq(users.id, userId));
+    return sessionIds;
+  });
+  bus.closeSessions(ended);
+}

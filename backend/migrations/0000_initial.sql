@@ -3,6 +3,7 @@ CREATE TABLE "email_links" (
 	"purpose" text NOT NULL,
 	"user_id" text NOT NULL,
 	"placeholder_id" text,
+	"witness_id" text,
 	"expires_at" bigint NOT NULL
 );
 --> statement-breakpoint
@@ -29,6 +30,7 @@ CREATE TABLE "users" (
 	"created_at" bigint NOT NULL,
 	"claimed_by" text,
 	"claimed_at" bigint,
+	"witness_id" text,
 	"claimed_seats" json,
 	"needs_invite" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
@@ -108,18 +110,23 @@ CREATE TABLE "user_results" (
 --> statement-breakpoint
 ALTER TABLE "email_links" ADD CONSTRAINT "email_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "email_links" ADD CONSTRAINT "email_links_placeholder_id_users_id_fk" FOREIGN KEY ("placeholder_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "email_links" ADD CONSTRAINT "email_links_witness_id_users_id_fk" FOREIGN KEY ("witness_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_claimed_by_users_id_fk" FOREIGN KEY ("claimed_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_witness_id_users_id_fk" FOREIGN KEY ("witness_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_placeholder_id_users_id_fk" FOREIGN KEY ("placeholder_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presence" ADD CONSTRAINT "presence_server_id_servers_id_fk" FOREIGN KEY ("server_id") REFERENCES "public"."servers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "round_users" ADD CONSTRAINT "round_users_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "email_links_user_id_index" ON "email_links" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "email_links_placeholder_id_index" ON "email_links" USING btree ("placeholder_id");--> statement-breakpoint
+CREATE INDEX "email_links_witness_id_index" ON "email_links" USING btree ("witness_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_round_id_index" ON "sessions" USING btree ("round_id");--> statement-breakpoint
 CREATE INDEX "users_phone_hash_index" ON "users" USING btree ("phone_hash");--> statement-breakpoint
 CREATE INDEX "users_claimed_by_index" ON "users" USING btree ("claimed_by");--> statement-breakpoint
+CREATE INDEX "users_witness_id_index" ON "users" USING btree ("witness_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_phone_owner" ON "users" USING btree ("phone_hash") WHERE owns_phone;--> statement-breakpoint
 CREATE UNIQUE INDEX "users_one_placeholder" ON "users" USING btree ("created_by","phone_hash");--> statement-breakpoint
 CREATE INDEX "invites_invited_by_index" ON "invites" USING btree ("invited_by");--> statement-breakpoint

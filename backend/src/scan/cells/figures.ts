@@ -1,0 +1,62 @@
+// What the recognizer makes of a row's cells.
+import { NINE } from '../grid/runs';
+import { dilated } from '../image/filters';
+import { resized, type Raster } from '../image/raster';
+import { best, range, sum } from '../numbers';
+import type { Frame, Recognizer } from '../text/recognizer';
+import { chanceOfNumber } from '../text/spelling';
+import { readStrip, type Setting } from '../text/strip';
+import type { Glyph } from './glyphs';
+
+/** Everything that a hole's cell may hold: strokes, a stroke index, or a count over or under par. */
+export const ENTRIES = [...range(19).map(String), '-1', '-2', '-3', '+1', '+2', '+3', '+4', '+5', 'E', '-'];
+
+/** The chance of each of `ENTRIES`. What is left of 1 is the chance of anything else. */
+export type Odds = number[];
+
+/** One look at a row. Null for a blank cell. */
+export interface Look {
+  holes: (Odds | null)[];
+  /** The chance of each total from 0 to 99. */
+  total: number[] | null;
+}
+
+export interface View extends Setting {
+  show: (glyph: Glyph) => Raster;
+}
+
+const TALL = 60;
+
+/** The recognizer takes square marks for Chinese characters, so wide figures are narrowed. */
+function narrowed(figure: Raster, aspect: number): Raster {
+  const own = figure.width / figure.height;
+  return resized(figure, Math.max(2, Math.round(TALL * Math.min(own, aspect + (own - aspect) * 0.45))), TALL);
+}
+
+const bold = (figure: Raster): Raster => dilated(dilated(figure, 'x', 1), 'y', 1);
+
+/** Different ways of showing the same cells. They go wrong in different places, which is how doubt is found. */
+export const VIEWS: View[] = [
+  { show: ({ figure }) => narrowed(figure, 0.65), height: 34, gap: 5 },
+  { show: ({ cell }) => cell, height: 48, gap: 0, stretch: 0.6 },
+  { show: ({ figure }) => bold(narrowed(figure, 0.55)), height: 40, gap: 3 },
+];
+
+const oddsOf = (frames: Frame[]): Odds => ENTRIES.map((entry) => chanceOfNumber(frames, entry));
+
+export const likeliest = (odds: Odds): string => ENTRIES[best(range(odds.length), (entry) => odds[entry])];
+
+export const isLegible = (odds: Odds): boolean => sum(odds) > 0.02;
+
+export async function lookAt(recognize: Recognizer, glyphs: (Glyph | null)[], view: View): Promise<Look> {
+  const written = glyphs.filter((glyph) => glyph !== null);
+  const readings = await readStrip(recognize, written.map(view.show), view);
+  const framesAt = (cell: number): Frame[] | null => glyphs[cell] && readings[written.indexOf(glyphs[cell])];
+  const total = framesAt(NINE);
+  return {
+    holes: range(NINE)
+      .map(framesAt)
+      .map((frames) => frames && oddsOf(frames)),
+    total: total && range(100).map((number) => chanceOfNumber(total, number)),
+  };
+}

@@ -1,0 +1,121 @@
+// Cuts the writing in a row into one upright picture for each cell.
+import { findBlobs, type Blob } from '../image/blobs';
+import { dilated } from '../image/filters';
+import { blank, boxAround, centreOf, crop, heightOf, mapped, transposed, widthOf } from '../image/raster';
+import type { Box, Raster } from '../image/raster';
+import { best, clamp, quantile, range } from '../numbers';
+import type { Band } from './ink';
+
+export interface Glyph {
+  /** The writing alone, cropped close. */
+  figure: Raster;
+  /** Everything in the cell, in case the cropping lost a part. */
+  cell: Raster;
+  /** Where the writing lies, from the cell's corner. */
+  box: Box;
+  /** A circle or square was drawn round it, and has been left out. */
+  ringed: boolean;
+}
+
+const upright = (band: Band): Band => ({
+  ...band,
+  ink: transposed(band.ink),
+  cells: band.cells.map(({ left, top, right, bottom }) => ({
+    left: top,
+    top: left,
+    right: bottom,
+    bottom: right,
+  })),
+});
+
+function isInside(index: number, box: Box, stride: number): boolean {
+  const x = index % stride;
+  const y = (index - x) / stride;
+  return x >= box.left && x < box.right && y >= box.top && y < box.bottom;
+}
+
+const shareInside = (blob: Blob, box: Box, stride: number): number =>
+  blob.pixels.filter((index) => isInside(index, box, stride)).length / blob.pixels.length;
+
+const grown = (box: Box, by: number): Box => ({
+  left: box.left - by,
+  top: box.top - by,
+  right: box.right + by,
+  bottom: box.bottom + by,
+});
+
+const encloses = (outer: Box, inner: Box): boolean =>
+  outer.left < inner.left - 1 &&
+  outer.right > inner.right + 1 &&
+  outer.top < inner.top + 2 &&
+  outer.bottom > inner.bottom - 2 &&
+  heightOf(inner) > heightOf(outer) * 0.35;
+
+/** The strokes that belong to the cell: not specks, scraps of ruling or the tail of a neighbour. */
+function strokesIn(area: Raster, cell: Box, level: number): Blob[] {
+  const own = (blobs: Blob[]): Blob[] =>
+    blobs.filter(
+      (blob) =>
+        shareInside(blob, cell, area.width) > 0.5 && shareInside(blob, grown(cell, -4), area.width) > 0.2,
+    );
+  const joinsNeighbour = (blob: Blob): boolean =>
+    (blob.top === 0 || blob.left === 0 || blob.bottom === area.height || blob.right === area.width) &&
+    (heightOf(blob) > heightOf(cell) || widthOf(blob) > widthOf(cell));
+  const cutAtCell = (blob: Blob): Blob[] => {
+    const within = blank(area.width, area.height);
+    for (const index of blob.pixels) within.data[index] = isInside(index, grown(cell, 3), area.width) ? 1 : 0;
+    return findBlobs(within, 0, 8);
+  };
+  const blobs = findBlobs(area, level, 8).flatMap((blob) => (joinsNeighbour(blob) ? cutAtCell(blob) : blob));
+  const isRuling = (blob: Blob): boolean =>
+    (widthOf(blob) < 8 &&
+      heightOf(blob) > heightOf(cell) * 0.6 &&
+      shareInside(blob, { ...cell, left: cell.left + 8, right: cell.right - 8 }, area.width) < 0.3) ||
+    (heightOf(blob) < 8 && widthOf(blob) > widthOf(cell) * 0.85);
+  const strokes = own(blobs).filter((blob) => !isRuling(blob));
+  if (strokes.length === 0) return [];
+  const main = best(strokes, (blob) => blob.pixels.length);
+  const near = grown(main, 5);
+  return strokes.filter((blob) => {
+    const { y } = centreOf(blob);
+    const touches =
+      blob.left < near.right && blob.right > near.left && blob.top < near.bottom && blob.bottom > near.top;
+    const share = blob.pixels.length / main.pixels.length;
+    return share > 0.3 || (share > 0.08 && touches) || (share > 0.15 && y > main.top && y < main.bottom);
+  });
+}
+
+function glyphIn({ ink, level }: Band, place: Box): Glyph | null {
+  const area = crop(ink, grown(place, 13));
+  const cell = { left: 13, top: 13, right: 13 + widthOf(place), bottom: 13 + heightOf(place) };
+  const strokes = strokesIn(area, cell, level);
+  const inner = strokes.filter(
+    (blob) => !strokes.some((other) => heightOf(blob) > 28 && encloses(blob, other)),
+  );
+  const box = boxAround(inner);
+  if (inner.length === 0 || Math.max(widthOf(box), heightOf(box)) < 9) return null;
+
+  const mask = blank(area.width, area.height);
+  for (const blob of inner) for (const index of blob.pixels) mask.data[index] = 1;
+  const kept = dilated(dilated(mask, 'x', 1), 'y', 1);
+  const full = quantile(
+    inner.flatMap((blob) => [...blob.pixels].map((index) => area.data[index])),
+    0.8,
+  );
+  const shade = (value: number): number => clamp((value - level / 2) / (full - level / 2), 0, 1);
+  const alone = mapped(area, (value, index) => shade(value) * kept.data[index]);
+  // A dash must stay a dash when it is scaled to the line's height.
+  const padding = Math.max(0, Math.round((Math.min(widthOf(box), 30) * 0.9 - heightOf(box)) / 2));
+  return {
+    figure: crop(alone, { ...grown(box, 1), top: box.top - 1 - padding, bottom: box.bottom + 1 + padding }),
+    cell: mapped(crop(area, grown(boxAround([box, grown(cell, -5)]), 2)), shade),
+    box: { left: box.left - 13, top: box.top - 13, right: box.right - 13, bottom: box.bottom - 13 },
+    ringed: inner.length < strokes.length,
+  };
+}
+
+/** Null for a blank cell. */
+export function glyphsOf(band: Band, downward: boolean): (Glyph | null)[] {
+  const turned = downward ? upright(band) : band;
+  return range(turned.cells.length).map((cell) => glyphIn(turned, turned.cells[cell]));
+}

@@ -1,0 +1,128 @@
+// Straightens one row of a grid, and lifts what is written in it off the paper and the ruling.
+import type { Rule, Span } from '../grid/rows';
+import type { Sheet } from '../grid/sheet';
+import { closed, dilated, opened } from '../image/filters';
+import { crop, distance, mapped, paint, pixel, sample, type Box, type Raster } from '../image/raster';
+import { clamp, interpolate, lerp, mean, median, quantile, range, sum } from '../numbers';
+
+export interface Band {
+  /** 0 for paper, up to 1 for black. It reaches a little past the row, as handwriting does. */
+  ink: Raster;
+  cells: Box[];
+  /** Ink fainter than this is the paper's grain. */
+  level: number;
+}
+
+/** The side of a cell that matters for reading, in pixels after straightening. */
+const CELL_SIZE = 44;
+const MARGIN = 14;
+const WIDEST_STROKE = 7;
+const RULE_SLACK = 5;
+
+function straighten(
+  sheet: Sheet,
+  top: Rule,
+  bottom: Rule,
+  downward: boolean,
+): { picture: Raster; cells: Box[] } {
+  const rowHeight = mean(top.map((corner, line) => distance(corner, bottom[line])));
+  const scale = CELL_SIZE / (downward ? sheet.pitch : Math.min(rowHeight, sheet.pitch * 1.4));
+  const widths = top
+    .slice(1)
+    .map((corner, cell) => Math.max(4, Math.round(distance(corner, top[cell]) * scale)));
+  const height = Math.round(rowHeight * scale);
+  const edges = range(top.length).map((line) => MARGIN + sum(widths.slice(0, line)));
+  const [topXs, topYs, bottomXs, bottomYs] = [top, bottom].flatMap((rule) => [
+    rule.map((corner) => corner.x),
+    rule.map((corner) => corner.y),
+  ]);
+  const spans = range(sum(widths) + 2 * MARGIN).map((x) => {
+    const cell = clamp(
+      edges.findLastIndex((edge) => edge <= x),
+      0,
+      widths.length - 1,
+    );
+    const at = cell + (x - edges[cell]) / widths[cell];
+    return [topXs, topYs, bottomXs, bottomYs].map((values) => interpolate(values, at));
+  });
+  const picture = paint(spans.length, height + 2 * MARGIN, (x, y) => {
+    const [span, down] = [spans[x], (y - MARGIN) / height];
+    return sample(sheet.picture, lerp(span[0], span[2], down), lerp(span[1], span[3], down));
+  });
+  const cells = widths.map((_, cell) => ({
+    left: edges[cell],
+    right: edges[cell + 1],
+    top: MARGIN,
+    bottom: MARGIN + height,
+  }));
+  return { picture, cells };
+}
+
+const insides = (raster: Raster, cells: Box[]): number[] =>
+  cells.flatMap(({ left, top, right, bottom }) => [
+    ...crop(raster, { left: left + 5, top: top + 6, right: right - 5, bottom: bottom - 6 }).data,
+  ]);
+
+/** Par rows are often white on a colour. */
+function darkOnLight(picture: Raster, cells: Box[]): Raster {
+  const shades = insides(picture, cells);
+  const paper = median(shades);
+  const isLightOnDark = quantile(shades, 0.98) - paper > Math.max(25, 1.5 * (paper - quantile(shades, 0.02)));
+  return isLightOnDark ? mapped(picture, (shade) => 255 - shade) : picture;
+}
+
+/** Rubs out long straight strokes at the cells' edges, and mends the writing that crossed them. */
+function withoutRuling(
+  ink: Raster,
+  axis: 'x' | 'y',
+  isNearRule: (at: number) => boolean,
+  length: number,
+): Raster {
+  const across = axis === 'x' ? 'y' : 'x';
+  const ruled = dilated(opened(dilated(ink, across, 1), axis, length / 2), across, 1);
+  const nearEdge = range(axis === 'x' ? ink.height : ink.width).map(isNearRule);
+  const [dx, dy] = axis === 'x' ? [0, 4] : [4, 0];
+  return paint(ink.width, ink.height, (x, y) => {
+    const index = y * ink.width + x;
+    if (!nearEdge[axis === 'x' ? y : x] || ruled.data[index] < 0.02) return ink.data[index];
+    let crossing = 0;
+    for (let lean = -1; lean <= 1; lean++) {
+      const [toX, toY] = [dx + lean * dy, dy + lean * dx];
+      crossing = Math.max(crossing, Math.min(pixel(ink, x - toX, y - toY), pixel(ink, x + toX, y + toY)));
+    }
+    return Math.max(Math.min(crossing, ink.data[index]), ink.data[index] - 1.25 * ruled.data[index]);
+  });
+}
+
+const near = (edges: number[]) => (at: number) => edges.some((edge) => Math.abs(at - edge) <= RULE_SLACK);
+
+/** `dividers` says where upright lines are to be expected: a name's space has them in unknown places. */
+export function bandBetween(
+  sheet: Sheet,
+  { top, bottom }: Span,
+  downward: boolean,
+  dividers: 'atCorners' | 'anywhere',
+): Band {
+  const { picture, cells } = straighten(sheet, top, bottom, downward);
+  const shades = darkOnLight(picture, cells);
+  const paper = closed(shades, WIDEST_STROKE);
+  const marked = mapped(
+    shades,
+    (shade, index) => (paper.data[index] - shade) / Math.max(60, paper.data[index]),
+  );
+  const [first] = cells;
+  const unruled = withoutRuling(marked, 'x', near([first.top, first.bottom]), CELL_SIZE * 1.1);
+  const sides = [first.left, ...cells.map((cell) => cell.right)];
+  const ink = withoutRuling(
+    unruled,
+    'y',
+    dividers === 'anywhere' ? () => true : near(sides),
+    first.bottom - first.top + (dividers === 'anywhere' ? 4 : -2),
+  );
+  const inside = insides(ink, cells);
+  return {
+    ink,
+    cells,
+    level: clamp(Math.max(0.25 * quantile(inside, 0.985), 2.5 * median(inside)), 0.06, 0.25),
+  };
+}

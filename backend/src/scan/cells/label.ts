@@ -1,0 +1,74 @@
+// Reads the heading of a row: a player's name, or the word "Par".
+import { labelSpan, type Grid } from '../grid/grid';
+import type { Span } from '../grid/rows';
+import { findBlobs } from '../image/blobs';
+import {
+  boxAround,
+  centreOf,
+  crop,
+  heightOf,
+  mapped,
+  transposed,
+  turnedClockwise,
+  widthOf,
+} from '../image/raster';
+import type { Box, Raster } from '../image/raster';
+import { clamp, quantile } from '../numbers';
+import type { Frame, Recognizer } from '../text/recognizer';
+import { readStrip } from '../text/strip';
+import { bandBetween } from './ink';
+
+/** Runs of strokes along the row, split wherever more than `gap` pixels are bare. */
+function clusters(strokes: Box[], gap: number): Box[] {
+  const found: Box[] = [];
+  for (const stroke of strokes.toSorted((a, b) => a.left - b.left)) {
+    const last = found.at(-1);
+    if (last !== undefined && stroke.left - last.right <= gap)
+      found[found.length - 1] = boxAround([last, stroke]);
+    else found.push(stroke);
+  }
+  return found;
+}
+
+/** One reading for each way that the heading may have been written. */
+export async function readLabel(grid: Grid, row: Span, recognize: Recognizer): Promise<Frame[][]> {
+  const { downward } = grid.anchor;
+  const { ink, cells, level } = bandBetween(grid.sheet, labelSpan(grid, row), downward, 'anywhere');
+  const space = boxAround(cells);
+  const strokes = findBlobs(ink, level, 20).filter(
+    (blob) =>
+      Math.abs(centreOf(blob).y - centreOf(space).y) < heightOf(space) * 0.4 &&
+      centreOf(blob).x < space.right,
+  );
+  if (strokes.length === 0) return [];
+  const full = quantile(
+    strokes.flatMap((blob) => [...blob.pixels].map((index) => ink.data[index])),
+    0.7,
+  );
+  const shaded = mapped(ink, (value) => clamp((value - level / 2) / (full - level / 2), 0, 1));
+  const cut = (gap: number): Raster[] =>
+    clusters(strokes, gap)
+      .filter((box) => Math.max(heightOf(box), downward ? widthOf(box) : 0) >= 12)
+      .map((box) =>
+        crop(shaded, {
+          ...box,
+          top: Math.max(box.top, space.top - 5),
+          bottom: Math.min(box.bottom, space.bottom + 7),
+        }),
+      );
+
+  const words = cut(22);
+  const clockwise = words.map((word) => turnedClockwise(transposed(word)));
+  // Above a column, a name is written sideways in either direction, letter under letter, or level and small.
+  const ways = downward
+    ? [
+        clockwise.toReversed(),
+        clockwise.map((word) => turnedClockwise(turnedClockwise(word))),
+        cut(0).map(transposed),
+      ]
+    : [words];
+  const readings: Frame[][] = [];
+  for (const pieces of ways)
+    readings.push((await readStrip(recognize, pieces, { height: 38, gap: 6 })).flat());
+  return readings;
+}

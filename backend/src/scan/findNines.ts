@@ -1,0 +1,76 @@
+// Finds the nines of a photo that have scores on them, and says which holes of the round each one holds.
+import { SCAN_PROBLEMS } from '@carryover/core/protocol/scans';
+import { holeNumbers, type Layout } from '@carryover/core/round/holes';
+import { ScanFailure } from './failures';
+import { searchForAnchors, type Anchor } from './grid/anchors';
+import { fitGrid, type Grid } from './grid/grid';
+import { NINE } from './grid/runs';
+import type { Likeness } from './grid/shapes';
+import type { Raster } from './image/raster';
+import { couldBePars, readNine, writtenCount, type Nine } from './nine';
+import { sum } from './numbers';
+import type { Recognizer } from './text/recognizer';
+
+export interface PlacedNine extends Nine {
+  firstHole: 1 | 10;
+  /** False where the card's own numbers do not say that these are those holes. */
+  numbered: boolean;
+}
+
+const MAX_NINES = 4;
+
+const scoresOn = (nine: Nine): number =>
+  sum(nine.lines.filter((line) => !(line.printed && couldBePars(line))).map(writtenCount));
+
+/** Where another anchor's middle lies from a grid's, in hole widths along and across it. */
+export function bearing({ sheet, anchor }: Grid, other: Anchor): { along: number; across: number } {
+  const [from, to] = [anchor, other].map(({ places }) => sheet.fromPhoto(places[NINE >> 1]));
+  return { along: (to.x - from.x) / sheet.pitch, across: (to.y - from.y) / sheet.pitch };
+}
+
+function readingOrder(a: Nine, b: Nine): number {
+  const { along, across } = bearing(b.grid, a.grid.anchor);
+  return Math.abs(across) > Math.abs(along) / 2 && Math.abs(across) > NINE / 2 ? across : along;
+}
+
+/** Some cards number every nine from 1, and a nine-hole round may have been set up as the other nine. */
+function place(nines: Nine[], wanted: (1 | 10)[]): PlacedNine[] {
+  const fullest = nines.filter((nine) => scoresOn(nine) > 0).sort((a, b) => scoresOn(b) - scoresOn(a));
+  const matches = wanted.map((firstHole) => fullest.find((nine) => nine.firstHole === firstHole));
+  if (matches.every((nine) => nine !== undefined))
+    return matches.map((nine, index) => ({ ...nine, firstHole: wanted[index], numbered: true }));
+  const chosen = fullest.slice(0, wanted.length).sort(readingOrder);
+  // The same nine's numbers may be printed twice, once above each pair of players.
+  const isSecondNine =
+    chosen.length === 2 && Math.abs(bearing(chosen[0].grid, chosen[1].grid.anchor).along) > NINE / 2;
+  return chosen.map((nine, index) => {
+    const firstHole =
+      chosen.length === 1 && nine.firstHole !== null && wanted.includes(nine.firstHole)
+        ? nine.firstHole
+        : wanted[index];
+    const impliedByOther = isSecondNine && chosen[1 - index].firstHole === wanted[1 - index];
+    return { ...nine, firstHole, numbered: nine.firstHole === firstHole || impliedByOther };
+  });
+}
+
+export async function findNines(
+  photo: Raster,
+  layout: Layout,
+  likeness: Likeness,
+  recognize: Recognizer,
+): Promise<PlacedNine[]> {
+  const wanted = ([1, 10] as const).filter((hole) => holeNumbers(layout).includes(hole));
+  const search = searchForAnchors(photo, likeness, recognize);
+  const holeRows = (await search.holeRows()).slice(0, MAX_NINES);
+  const nines: Nine[] = [];
+  for (const anchor of holeRows) nines.push(await readNine(fitGrid(photo, anchor, holeRows), recognize));
+
+  const isNew = (anchor: Anchor): boolean =>
+    nines.every(({ grid }) => Math.abs(bearing(grid, anchor).along) > NINE - 1);
+  if (nines.length < wanted.length)
+    for (const anchor of await search.parRows(isNew))
+      if (isNew(anchor)) nines.push(await readNine(fitGrid(photo, anchor, []), recognize));
+
+  if (nines.length === 0) throw new ScanFailure(SCAN_PROBLEMS.notAScorecard);
+  return place(nines, wanted);
+}

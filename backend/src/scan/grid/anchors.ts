@@ -1,0 +1,140 @@
+// Finds the printed hole numbers, or failing those the pars, which fix where a nine lies and which way is up.
+import { distance, mapped, paint, sample, type Point, type Raster } from '../image/raster';
+import { mean, median, quantile, clamp } from '../numbers';
+import type { Recognizer } from '../text/recognizer';
+import { chanceOfNumber } from '../text/spelling';
+import { readStrip } from '../text/strip';
+import { findMarks } from './marks';
+import { findRuns, NINE, type Run } from './runs';
+import type { Likeness } from './shapes';
+
+export interface Anchor {
+  /** The middle of each hole's figure, from the first hole. */
+  places: Point[];
+  figureSize: number;
+  /** Whether the holes run down the card, with a column for each player. */
+  downward: boolean;
+  /** Null for a row of pars, which does not say which nine it is. */
+  firstHole: 1 | 10 | null;
+}
+
+interface Candidate extends Anchor {
+  score: number;
+}
+
+const PARS = [3, 4, 5];
+const SHORTLIST = { holes: 10, pars: 6 };
+/** Small print stands out from a small neighbourhood, and large print from a large one. */
+const NEIGHBOURHOODS = [8, 20];
+
+export const pitchOf = ({ places }: Pick<Anchor, 'places'>): number =>
+  distance(places[0], places[NINE - 1]) / (NINE - 1);
+
+export const headingOf = ({ places }: Pick<Anchor, 'places'>): number =>
+  Math.atan2(places[NINE - 1].y - places[0].y, places[NINE - 1].x - places[0].x);
+
+export const textAngleOf = (anchor: Pick<Anchor, 'places' | 'downward'>): number =>
+  headingOf(anchor) - (anchor.downward ? Math.PI / 2 : 0);
+
+const expectedAt = ({ firstHole }: Pick<Anchor, 'firstHole'>, place: number): number[] =>
+  firstHole === null ? PARS : [firstHole + place];
+
+function candidatesFrom({ places, marks }: Run, likeness: Likeness): Candidate[] {
+  const figureSize = median(marks.flatMap((mark) => mark?.size ?? []));
+  return [false, true].flatMap((downward) => {
+    const angle = textAngleOf({ places, downward });
+    const likenesses = marks.map((mark) => mark && likeness(mark, angle));
+    return ([1, 10, null] as const).map((firstHole) => {
+      // Measured against the mark's likeness to its rivals, so that a row of smudges gains nothing.
+      const gains = likenesses.map((toNumber, place) =>
+        toNumber === null
+          ? 0
+          : Math.max(...expectedAt({ firstHole }, place).map((number) => toNumber[number - 1])) -
+            mean(firstHole === 10 ? toNumber.slice(NINE) : toNumber.slice(0, NINE)),
+      );
+      return { places, figureSize, downward, firstHole, score: mean(gains) };
+    });
+  });
+}
+
+const overlap = (a: Anchor, b: Anchor): boolean =>
+  a.places.filter((place) => b.places.some((other) => distance(place, other) < a.figureSize)).length >
+  NINE / 2;
+
+function shortlist(candidates: Candidate[], count: number): Candidate[] {
+  const kept: Candidate[] = [];
+  for (const candidate of candidates.sort((a, b) => b.score - a.score)) {
+    const repeats = (other: Anchor): boolean =>
+      other.firstHole === candidate.firstHole &&
+      other.downward === candidate.downward &&
+      [1, 7].every((place) => distance(other.places[place], candidate.places[place]) < other.figureSize);
+    if (!kept.some(repeats)) kept.push(candidate);
+    if (kept.length === count) break;
+  }
+  return kept;
+}
+
+function cutOut(photo: Raster, anchor: Anchor, place: Point): Raster {
+  const angle = textAngleOf(anchor);
+  const height = anchor.figureSize * 1.35;
+  const width = anchor.figureSize * (anchor.firstHole === 10 ? 1.6 : 0.95);
+  const piece = paint(width, height, (x, y) => {
+    const [along, down] = [x - width / 2, y - height / 2];
+    return sample(
+      photo,
+      place.x + along * Math.cos(angle) - down * Math.sin(angle),
+      place.y + along * Math.sin(angle) + down * Math.cos(angle),
+    );
+  });
+  const paper = median([...piece.data.subarray(0, piece.width), ...piece.data.subarray(-piece.width)]);
+  const [darkest, lightest] = [quantile(piece.data, 0.03), quantile(piece.data, 0.97)];
+  const ink = paper - darkest > lightest - paper ? darkest : lightest;
+  return mapped(piece, (shade) => clamp((shade - paper) / (ink - paper || 1), 0, 1));
+}
+
+async function readsAsExpected(photo: Raster, anchor: Anchor, recognize: Recognizer): Promise<boolean> {
+  const pieces = anchor.places.map((place) => cutOut(photo, anchor, place));
+  const readings = await readStrip(recognize, pieces, {
+    height: 42,
+    gap: 0,
+    stretch: anchor.firstHole === 10 ? 1 : 0.8,
+  });
+  const right = readings.filter((frames, place) =>
+    expectedAt(anchor, place).some((number) => chanceOfNumber(frames, number) > 0.2),
+  );
+  return right.length >= (anchor.firstHole === null ? NINE : 6);
+}
+
+export interface AnchorSearch {
+  holeRows: () => Promise<Anchor[]>;
+  parRows: (isWanted: (anchor: Anchor) => boolean) => Promise<Anchor[]>;
+}
+
+export function searchForAnchors(photo: Raster, likeness: Likeness, recognize: Recognizer): AnchorSearch {
+  const candidates = NEIGHBOURHOODS.flatMap((radius) => findMarks(photo, radius))
+    .flatMap(findRuns)
+    .flatMap((run) => candidatesFrom(run, likeness));
+
+  async function confirmed(
+    firstHoles: Anchor['firstHole'][],
+    count: number,
+    among: Candidate[],
+  ): Promise<Anchor[]> {
+    const anchors: Anchor[] = [];
+    for (const firstHole of firstHoles) {
+      const ofKind = among.filter((candidate) => candidate.firstHole === firstHole);
+      const listed = shortlist(ofKind, count);
+      for (const candidate of listed) {
+        if (candidate.score < listed[0].score / 2 || anchors.some((anchor) => overlap(anchor, candidate)))
+          continue;
+        if (await readsAsExpected(photo, candidate, recognize)) anchors.push(candidate);
+      }
+    }
+    return anchors;
+  }
+
+  return {
+    holeRows: () => confirmed([1, 10], SHORTLIST.holes, candidates),
+    parRows: (isWanted) => confirmed([null], SHORTLIST.pars, candidates.filter(isWanted)),
+  };
+}

@@ -1,0 +1,70 @@
+// A quick, rough likeness of a mark to each number from 1 to 18. It only shortlists runs for the recognizer.
+import sharp from 'sharp';
+import { findBlobs } from '../image/blobs';
+import { clamp, mean, range } from '../numbers';
+import { FIGURES } from './figures';
+import type { Mark } from './marks';
+
+const [COLUMNS, ROWS] = [7, 8];
+const ANGLE_STEP = Math.PI / 24;
+
+/** Likeness by number: index 0 is the number 1. `angle` is the direction in which the text reads. */
+export type Likeness = (mark: Mark, angle: number) => number[];
+
+/** How the mark's ink is spread over a coarse grid, scaled so that a dot product is a correlation. */
+function outline({ blobs, stride }: Pick<Mark, 'blobs' | 'stride'>, angle: number): number[] {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  const xs: number[] = [];
+  const ys: number[] = [];
+  for (const { pixels } of blobs)
+    for (const index of pixels) {
+      const x = index % stride;
+      const y = (index - x) / stride;
+      xs.push(x * cos + y * sin);
+      ys.push(y * cos - x * sin);
+    }
+  const [left, right, top] = [Math.min(...xs), Math.max(...xs), Math.min(...ys)];
+  const height = Math.max(...ys) - top + 1;
+  const width = Math.max(right - left + 1, height * 0.6);
+  const grid = new Array<number>(COLUMNS * ROWS).fill(0);
+  for (let point = 0; point < xs.length; point++) {
+    const x = clamp(((xs[point] - (left + right) / 2) / width + 0.5) * COLUMNS - 0.5, 0, COLUMNS - 1.001);
+    const y = clamp(((ys[point] - top + 0.5) / height) * ROWS - 0.5, 0, ROWS - 1.001);
+    const index = (y | 0) * COLUMNS + (x | 0);
+    const across = x - (x | 0);
+    const down = y - (y | 0);
+    grid[index] += (1 - across) * (1 - down);
+    grid[index + 1] += across * (1 - down);
+    grid[index + COLUMNS] += (1 - across) * down;
+    grid[index + COLUMNS + 1] += across * down;
+  }
+  const level = mean(grid);
+  const length = Math.hypot(...grid.map((value) => value - level)) || 1;
+  return grid.map((value) => (value - level) / length);
+}
+
+async function outlineOfNumber(number: number): Promise<number[]> {
+  const paths = [...String(number)].map(
+    (figure, place) => `<path transform="translate(${2 + place * 7.5} 2)" d="${FIGURES[figure]}"/>`,
+  );
+  const svg = `<svg width="72" height="56" viewBox="0 0 18 14" fill="none" stroke="#fff" stroke-width="1.7">${paths.join('')}</svg>`;
+  const drawn = await sharp(Buffer.from(svg)).flatten().greyscale().raw().toBuffer();
+  const blobs = findBlobs({ width: 72, height: 56, data: new Float32Array(drawn) }, 128, 1);
+  return outline({ blobs, stride: 72 }, 0);
+}
+
+export async function loadLikeness(): Promise<Likeness> {
+  const numbers = await Promise.all(range(18, 1).map(outlineOfNumber));
+  const known = new WeakMap<Mark, Map<number, number[]>>();
+  return (mark, angle) => {
+    const step = Math.round(angle / ANGLE_STEP);
+    const byStep = known.get(mark) ?? new Map<number, number[]>();
+    let likeness = byStep.get(step);
+    if (likeness === undefined) {
+      const shape = outline(mark, step * ANGLE_STEP);
+      likeness = numbers.map((number) => number.reduce((total, value, at) => total + value * shape[at], 0));
+      known.set(mark, byStep.set(step, likeness));
+    }
+    return likeness;
+  };
+}

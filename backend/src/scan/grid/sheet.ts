@@ -1,0 +1,72 @@
+// The part of the photo around one nine, turned so that its holes run left to right, with its ruling picked out.
+import { averaged } from '../image/filters';
+import { blank, paint, pixel, sample, type Point, type Raster } from '../image/raster';
+import { clamp } from '../numbers';
+import { headingOf, pitchOf, type Anchor } from './anchors';
+
+/** Where holes run downward the sheet is a mirror image, so its cells are transposed before reading. */
+export interface Sheet {
+  picture: Raster;
+  /** From 0 to 1: how much each pixel looks like part of an upright, or a level, ruled line. */
+  upright: Raster;
+  level: Raster;
+  pitch: number;
+  fromPhoto: (point: Point) => Point;
+}
+
+/** In hole widths from the first hole. */
+const REACH = { before: 9, after: 14, across: 26 };
+const LINE_RADIUS = 3;
+
+function ruling(picture: Raster, axis: 'x' | 'y'): Raster {
+  const { width, height, data } = averaged(picture, axis, 2);
+  const side = LINE_RADIUS * (axis === 'x' ? width : 1);
+  const strength = blank(width, height);
+  for (let index = side; index < data.length - side; index++) {
+    const before = data[index - side] - data[index];
+    const after = data[index + side] - data[index];
+    const darkLine = (Math.min(before, after) - 1.5) / 4;
+    const lightLine = (-Math.max(before, after) - 6) / 10;
+    // Rows are often told apart only by their colour.
+    const edge = axis === 'x' ? (Math.abs(before - after) - 10) / 15 : 0;
+    strength.data[index] = clamp(Math.max(darkLine, lightLine, edge), 0, 1);
+  }
+  return strength;
+}
+
+export function sheetAround(photo: Raster, anchor: Anchor): Sheet {
+  const [origin, pitch, heading] = [anchor.places[0], pitchOf(anchor), headingOf(anchor)];
+  const along = { x: Math.cos(heading), y: Math.sin(heading) };
+  const across = anchor.downward ? { x: along.y, y: -along.x } : { x: -along.y, y: along.x };
+  const project = ({ x, y }: Point, onto: Point): number => (x - origin.x) * onto.x + (y - origin.y) * onto.y;
+  const corners = [0, photo.width].flatMap((x) => [0, photo.height].map((y) => project({ x, y }, across)));
+  const left = -REACH.before * pitch;
+  const top = Math.max(-REACH.across * pitch, Math.min(...corners));
+  const bottom = Math.min(REACH.across * pitch, Math.max(...corners));
+  const picture = paint(REACH.after * pitch - left, bottom - top, (x, y) =>
+    sample(
+      photo,
+      origin.x + (x + left) * along.x + (y + top) * across.x,
+      origin.y + (x + left) * along.y + (y + top) * across.y,
+    ),
+  );
+  return {
+    picture,
+    upright: ruling(picture, 'y'),
+    level: ruling(picture, 'x'),
+    pitch,
+    fromPhoto: (point) => ({ x: project(point, along) - left, y: project(point, across) - top }),
+  };
+}
+
+/** The share of a straight stretch that lies on ruling. */
+export function coverage(strength: Raster, from: Point, to: Point, samples = 16): number {
+  let total = 0;
+  for (let step = 0.5; step < samples; step++)
+    total += pixel(
+      strength,
+      from.x + ((to.x - from.x) * step) / samples,
+      from.y + ((to.y - from.y) * step) / samples,
+    );
+  return total / samples;
+}

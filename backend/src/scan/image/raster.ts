@@ -1,0 +1,95 @@
+// A grey picture, and the ways of cutting and bending one.
+import { clamp } from '../numbers';
+
+export interface Raster {
+  width: number;
+  height: number;
+  data: Float32Array;
+}
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** `right` and `bottom` are one past the last pixel. */
+export interface Box {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+export const distance = (a: Point, b: Point): number => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
+
+export const widthOf = (box: Box): number => box.right - box.left;
+
+export const heightOf = (box: Box): number => box.bottom - box.top;
+
+export const centreOf = (box: Box): Point => ({
+  x: (box.left + box.right) / 2,
+  y: (box.top + box.bottom) / 2,
+});
+
+export const boxAround = (boxes: readonly Box[]): Box => ({
+  left: Math.min(...boxes.map((box) => box.left)),
+  top: Math.min(...boxes.map((box) => box.top)),
+  right: Math.max(...boxes.map((box) => box.right)),
+  bottom: Math.max(...boxes.map((box) => box.bottom)),
+});
+
+export function blank(width: number, height: number): Raster {
+  const size = { width: Math.max(1, Math.round(width)), height: Math.max(1, Math.round(height)) };
+  return { ...size, data: new Float32Array(size.width * size.height) };
+}
+
+export function paint(width: number, height: number, valueAt: (x: number, y: number) => number): Raster {
+  const raster = blank(width, height);
+  for (let y = 0, index = 0; y < raster.height; y++)
+    for (let x = 0; x < raster.width; x++) raster.data[index++] = valueAt(x, y);
+  return raster;
+}
+
+export function mapped(raster: Raster, change: (value: number, index: number) => number): Raster {
+  const data = new Float32Array(raster.data.length);
+  for (let index = 0; index < data.length; index++) data[index] = change(raster.data[index], index);
+  return { ...raster, data };
+}
+
+/** The nearest pixel. Past an edge, the edge's own. */
+export const pixel = ({ width, height, data }: Raster, x: number, y: number): number =>
+  data[(clamp(y + 0.5, 0, height - 1) | 0) * width + (clamp(x + 0.5, 0, width - 1) | 0)];
+
+/** Blends the four pixels around a point. */
+export function sample({ width, height, data }: Raster, x: number, y: number): number {
+  const [atX, atY] = [clamp(x, 0, width - 1), clamp(y, 0, height - 1)];
+  const [across, down] = [atX - (atX | 0), atY - (atY | 0)];
+  const index = (atY | 0) * width + (atX | 0);
+  const right = across > 0 ? 1 : 0;
+  const below = down > 0 ? index + width : index;
+  return (
+    (data[index] * (1 - across) + data[index + right] * across) * (1 - down) +
+    (data[below] * (1 - across) + data[below + right] * across) * down
+  );
+}
+
+export const crop = (raster: Raster, box: Box): Raster =>
+  paint(widthOf(box), heightOf(box), (x, y) => pixel(raster, box.left + x, box.top + y));
+
+export const transposed = (raster: Raster): Raster =>
+  paint(raster.height, raster.width, (x, y) => raster.data[x * raster.width + y]);
+
+export const turnedClockwise = (raster: Raster): Raster =>
+  paint(raster.height, raster.width, (x, y) => pixel(raster, y, raster.height - 1 - x));
+
+/** Takes four samples a pixel, so that thin strokes survive shrinking. */
+export function resized(raster: Raster, width: number, height: number): Raster {
+  const [stepX, stepY] = [raster.width / width, raster.height / height];
+  const at = (x: number, y: number): number => sample(raster, x * stepX - 0.5, y * stepY - 0.5);
+  return paint(
+    width,
+    height,
+    (x, y) =>
+      (at(x + 0.25, y + 0.25) + at(x + 0.75, y + 0.25) + at(x + 0.25, y + 0.75) + at(x + 0.75, y + 0.75)) / 4,
+  );
+}

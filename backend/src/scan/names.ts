@@ -1,0 +1,91 @@
+// Decides whose each row is. Handwritten names are read badly, but well enough to choose among four.
+import { best, range, sum } from './numbers';
+import type { Frame } from './text/recognizer';
+
+const LATIN = [...'abcdefghijklmnopqrstuvwxyz'];
+const LOOKALIKES: Record<string, string> = { o: '0', l: '1', i: '1', s: '5', b: '6', g: '9' };
+const COST = { unwrittenLetter: 0.9, strayMark: 0.6 };
+/** In natural-log odds: how far a row's best player must lead before the golfer is not asked. */
+const CLEAR_LEAD = 2.5;
+
+const lettersOf = (text: string): string[] => [
+  ...text.normalize('NFD').toLowerCase().replace(/\P{L}/gu, '').normalize(),
+];
+
+/** A card may say "Samantha Jones", "Samantha", "Sam", "Jones", "Samantha J", "SJ" or "S". */
+function waysToWrite(name: string): string[][] {
+  const words = name
+    .split(/\s+/)
+    .map(lettersOf)
+    .filter((word) => word.length > 0);
+  if (words.length === 0) return [];
+  const initials = words.map(([initial]) => initial);
+  return [
+    words.flat(),
+    ...words,
+    [...words[0], ...initials.slice(1)],
+    words[0].slice(0, 3),
+    initials,
+    [initials[0]],
+  ];
+}
+
+/** Log odds that the frames spell the letters rather than something else, allowing for slips. */
+function evidenceFor(frames: Frame[], letters: string[]): number {
+  const alphabet = [...new Set([...LATIN, ...letters])];
+  const chance = (frame: Frame, letter: string): number =>
+    frame(letter + letter.toUpperCase() + (LOOKALIKES[letter] ?? ''));
+  let scores = range(letters.length + 1).map((count) => -COST.unwrittenLetter * count);
+  frames.forEach((frame, index) => {
+    const isPeak = (frame('') < 0.7 && frame('') <= (frames[index - 1]?.('') ?? 1)) || frame('') < 0.3;
+    if (!isPeak) return;
+    const anyLetter = sum(alphabet.map((letter) => chance(frame, letter)));
+    const stray = COST.strayMark * Math.min(1, 0.2 + anyLetter);
+    const next = [scores[0] - stray];
+    letters.forEach((letter, at) => {
+      const match = Math.log(0.3 + (18 * chance(frame, letter)) / (anyLetter + 0.02));
+      next.push(Math.max(scores[at] + match, scores[at + 1] - stray, next[at] - COST.unwrittenLetter));
+    });
+    scores = next;
+  });
+  return scores[letters.length];
+}
+
+/** Zero where the label says nothing for this name. */
+export const nameEvidence = (label: Frame[][], name: string): number =>
+  Math.max(0, ...label.flatMap((frames) => waysToWrite(name).map((letters) => evidenceFor(frames, letters))));
+
+export interface Owner {
+  /** An index into the roster. */
+  player: number | null;
+  named: boolean;
+}
+
+type Seating = (number | null)[];
+
+function seatings(rows: number, players: number[]): Seating[] {
+  if (rows === 0) return [[]];
+  return [...players, ...(rows > players.length ? [null] : [])].flatMap((player) =>
+    seatings(
+      rows - 1,
+      players.filter((other) => other !== player),
+    ).map((rest) => [player, ...rest]),
+  );
+}
+
+/** `evidence[row][player]`. Rows that cannot be told apart go to the players in roster order. */
+export function assignOwners(evidence: number[][], playerCount: number): Owner[] {
+  const total = (seating: Seating): number =>
+    sum(seating.map((player, row) => (player === null ? 0 : evidence[row][player])));
+  const all = seatings(evidence.length, range(playerCount));
+  const chosen = best(all, total);
+  const leads = chosen.map((player, row) =>
+    all.every((other) => other[row] === player || total(chosen) - total(other) >= CLEAR_LEAD),
+  );
+  const isRead = chosen.map((player, row) => player !== null && evidence[row][player] >= 1);
+  const byElimination = playerCount > 1 && isRead.filter(Boolean).length >= playerCount - 1;
+  return chosen.map((player, row) => ({
+    player,
+    named: player !== null && leads[row] && (isRead[row] || byElimination),
+  }));
+}

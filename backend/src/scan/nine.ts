@@ -1,0 +1,100 @@
+// Reads the rows of one nine, and tells its pars and players from its yardages, stroke indexes and notes.
+import { LIMITS } from '@carryover/core/round/limits';
+import { isLegible, likeliest, lookAt, VIEWS, type Look } from './cells/figures';
+import { glyphsOf, type Glyph } from './cells/glyphs';
+import { bandBetween } from './cells/ink';
+import type { Grid } from './grid/grid';
+import { heightBetween, type Span } from './grid/rows';
+import { NINE } from './grid/runs';
+import { centreOf, heightOf, widthOf, type Box } from './image/raster';
+import { mean, median, sum } from './numbers';
+import type { Recognizer } from './text/recognizer';
+
+/** A row whose figures could be scores. */
+export interface Line {
+  span: Span;
+  glyphs: (Glyph | null)[];
+  look: Look;
+  /** The likeliest number in each hole's cell, or NaN. */
+  numbers: number[];
+  /** Its figures are too even to be handwriting. */
+  printed: boolean;
+}
+
+export interface Nine {
+  grid: Grid;
+  firstHole: 1 | 10 | null;
+  lines: Line[];
+}
+
+const SMALLEST_FIGURE = 11;
+
+/** Print sits in the same place in every cell, at the same height. */
+export function unevenness(boxes: Box[]): number {
+  const steps = (measure: (box: Box) => number): number =>
+    median(boxes.slice(1).map((box, index) => Math.abs(measure(box) - measure(boxes[index]))));
+  return steps(heightOf) + steps((box) => centreOf(box).y) + steps((box) => centreOf(box).x) / 2;
+}
+
+/** About how many of its holes hold a number. */
+export const writtenCount = (line: Line): number =>
+  sum(line.look.holes.map((odds) => Math.min(1, 2 * sum(odds ?? []))));
+
+export const couldBePars = ({ numbers }: Line): boolean =>
+  numbers.filter((par) => par >= LIMITS.minPar && par <= LIMITS.maxPar).length >= NINE - 2 &&
+  sum(numbers.map((par) => par || 4)) <= 41;
+
+function couldBeScores(line: Line): boolean {
+  const numbers = line.numbers.filter((number) => !Number.isNaN(number));
+  const isIndex =
+    new Set(numbers).size >= (line.printed ? 7 : 8) ||
+    (line.printed && numbers.some((number) => number > LIMITS.maxStrokes - 4)) ||
+    numbers.filter((number) => number > 10).length > Math.max(1, numbers.length / 3);
+  return !isIndex && writtenCount(line) > 0.3 * line.glyphs.slice(0, NINE).filter(Boolean).length;
+}
+
+async function readLine(grid: Grid, span: Span, recognize: Recognizer): Promise<Line | null> {
+  const { downward } = grid.anchor;
+  const glyphs = glyphsOf(bandBetween(grid.sheet, span, downward, 'atCorners'), downward);
+  const boxes = glyphs.slice(0, NINE).flatMap((glyph) => glyph?.box ?? []);
+  const wide = boxes.filter((box) => widthOf(box) > heightOf(box) * 1.55);
+  if (boxes.length === 0 || wide.length > boxes.length * 0.6 || median(boxes.map(heightOf)) < SMALLEST_FIGURE)
+    return null;
+  const look = await lookAt(recognize, glyphs, VIEWS[0]);
+  const numbers = look.holes.map((odds) =>
+    odds && isLegible(odds) ? Number(likeliest(odds).replace(/^[E-]$/, '0')) : NaN,
+  );
+  return { span, glyphs, look, numbers, printed: boxes.length >= NINE - 1 && unevenness(boxes) < 3 };
+}
+
+/** How far a row's middle is from the anchor's, at one end of the nine, and how tall the row is. */
+export function placeOf(
+  { anchor, sheet }: Grid,
+  { top, bottom }: Span,
+  end: 'first' | 'last',
+): { offset: number; height: number } {
+  const hole = end === 'first' ? 0 : NINE - 1;
+  const middle = mean([top, bottom].flatMap((rule) => [rule[hole].y, rule[hole + 1].y]));
+  return { offset: middle - sheet.fromPhoto(anchor.places[hole]).y, height: heightBetween(top, bottom) };
+}
+
+export async function readNine(grid: Grid, recognize: Recognizer): Promise<Nine> {
+  const lines: Line[] = [];
+  for (const span of grid.rows) {
+    const { offset, height } = placeOf(grid, span, 'first');
+    const isHoleRow = grid.anchor.firstHole !== null && Math.abs(offset) < height / 2;
+    const line = isHoleRow ? null : await readLine(grid, span, recognize);
+    if (line !== null) lines.push(line);
+  }
+  // A clip or a thumb may hide most of the hole numbers; three in their places say which nine this is.
+  const numbersFrom = (first: number) => (line: Line) =>
+    line.numbers.filter((number, hole) => number === first + hole).length >=
+    Math.max(3, writtenCount(line) * 0.7);
+  const firstHole =
+    grid.anchor.firstHole ?? ([1, 10] as const).find((first) => lines.some(numbersFrom(first))) ?? null;
+  return {
+    grid,
+    firstHole,
+    lines: lines.filter((line) => couldBeScores(line) && !numbersFrom(firstHole ?? 1)(line)),
+  };
+}

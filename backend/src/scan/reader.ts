@@ -1,0 +1,75 @@
+// Reads a photo of a paper scorecard: the steps in order, from the file to each player's strokes.
+import { SCAN_PROBLEMS, type ScanCell, type ScanRow } from '@carryover/core/protocol/scans';
+import type { Course, Player } from '@carryover/core/round/card';
+import { slotOf } from '@carryover/core/round/holes';
+import { lookAt, VIEWS, type Look } from './cells/figures';
+import { ScanFailure } from './failures';
+import { findNines } from './findNines';
+import { NINE } from './grid/runs';
+import { loadLikeness } from './grid/shapes';
+import { decodePhoto } from './image/decode';
+import { range } from './numbers';
+import { findPlayers, parsFor, type Half } from './players';
+import { doubted, judgeNine, notationOf, type Notation } from './strokes';
+import { loadRecognizer } from './text/recognizer';
+
+/** What the round already says about the card. */
+export interface Expected extends Pick<Course, 'holes' | 'firstHole' | 'par'> {
+  players: Pick<Player, 'playerId' | 'name'>[];
+}
+
+export type Reader = (photo: Uint8Array, expected: Expected) => Promise<ScanRow[]>;
+
+interface SeenHalf extends Half {
+  looks: Look[];
+  pars: number[];
+}
+
+function cellsOf({ nine, joined, looks, pars }: SeenHalf, notation: Notation, trusted: boolean): ScanCell[] {
+  return judgeNine(looks, pars, notation).flatMap((verdict, offset) => {
+    if (verdict === null) return [];
+    return {
+      hole: nine.firstHole + offset,
+      ...(trusted && joined && nine.numbered ? verdict : doubted(verdict)),
+    };
+  });
+}
+
+export async function loadReader(): Promise<Reader> {
+  const [recognize, likeness] = await Promise.all([loadRecognizer(), loadLikeness()]);
+
+  return async (photo, expected) => {
+    const nines = await findNines(await decodePhoto(photo), expected, likeness, recognize);
+    const players = await findPlayers(
+      nines,
+      expected.players.map((player) => player.name),
+      recognize,
+    );
+    if (players.length === 0) throw new ScanFailure(SCAN_PROBLEMS.noScores);
+
+    const seen: SeenHalf[][] = players.map(() => []);
+    for (const [row, { halves }] of players.entries())
+      for (const half of halves) {
+        const looks = [half.line.look];
+        for (const view of VIEWS.slice(1)) looks.push(await lookAt(recognize, half.line.glyphs, view));
+        const roundPars = range(NINE, half.nine.firstHole).map(
+          (hole) => expected.par[slotOf(expected, hole)],
+        );
+        seen[row].push({ ...half, looks, pars: parsFor(half, players, roundPars) });
+      }
+
+    // A high handicapper's counts over par can look like strokes, so one such row casts doubt on the others.
+    const notations = seen.map(notationOf);
+    const someToPar = notations.includes('toPar');
+    return players.map(({ player, named }, row) => {
+      const notation = notations[row] === 'strokes' || !someToPar ? 'strokes' : 'toPar';
+      const trusted = notations[row] === 'strokes' && !someToPar;
+      return {
+        playerId: player === null ? null : expected.players[player].playerId,
+        named,
+        notation,
+        cells: seen[row].flatMap((half) => cellsOf(half, notation, trusted)),
+      };
+    });
+  };
+}

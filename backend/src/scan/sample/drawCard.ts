@@ -1,0 +1,165 @@
+// Draws a filled-in paper scorecard and photographs it, for tests, the benchmark and the demo.
+import { range, sum } from '../numbers';
+import { HAND, PRINT } from './letters';
+import { photograph, type Shot } from './photograph';
+
+export interface SampleCard extends Shot {
+  /** Nine or eighteen. */
+  par: number[];
+  /** Null leaves a cell blank. */
+  rows: { name: string; strokes: (number | null)[] }[];
+  firstHole?: 1 | 10;
+  notation?: 'strokes' | 'toPar';
+  /** Holes run down the card, with a column for each player. */
+  downward?: boolean;
+  circleBirdies?: boolean;
+  /** What is added to each written Out and In, or `none` to leave them blank. */
+  totals?: number | 'none';
+  /** Another seed is another hand. */
+  seed?: number;
+}
+
+interface Entry {
+  text: string;
+  circled?: boolean;
+}
+
+/** A heading, then for each nine its nine entries and a total. */
+interface TableRow {
+  entries: Entry[];
+  handwritten?: boolean;
+  fill?: string;
+  colour?: string;
+}
+
+type Random = (spread: number) => number;
+
+const MARGIN = 50;
+
+function seededRandom(seed: number): Random {
+  let state = seed * 7919 + 1;
+  return (spread) => {
+    state = (state * 48271) % 2147483647;
+    return (state / 2147483647 - 0.5) * 2 * spread;
+  };
+}
+
+function tableOf(card: SampleCard): TableRow[] {
+  const { par, firstHole = 1, notation = 'strokes', totals = 0 } = card;
+  const row = (
+    heading: string,
+    entry: (slot: number) => Entry | string | number,
+    total: (slots: number[]) => string | number,
+  ): Entry[] =>
+    [
+      heading,
+      ...range(par.length / 9).flatMap((nine) => [
+        ...range(9, nine * 9).map(entry),
+        total(range(9, nine * 9)),
+      ]),
+    ].map((value) => (typeof value === 'object' ? value : { text: String(value) }));
+  const yards = (slot: number): number => par[slot] * 165 - 330 + ((slot * 37) % 50);
+  const players = card.rows.map(({ name, strokes }): TableRow => {
+    const entry = (slot: number): Entry => {
+      const made = strokes[slot];
+      if (made === null) return { text: '' };
+      return {
+        text: String(notation === 'toPar' ? made - par[slot] : made),
+        circled: card.circleBirdies && made < par[slot],
+      };
+    };
+    const total = (slots: number[]): string | number =>
+      totals === 'none' || slots.some((slot) => strokes[slot] === null)
+        ? ''
+        : totals + sum(slots.map((slot) => strokes[slot] ?? 0));
+    return { entries: row(name, entry, total), handwritten: true };
+  });
+  return [
+    {
+      entries: row(
+        'Hole',
+        (slot) => firstHole + slot,
+        ([slot]) => (firstHole + slot === 1 ? 'Out' : 'In'),
+      ),
+      fill: '#1d4634',
+      colour: '#fff',
+    },
+    { entries: row('White', yards, (slots) => sum(slots.map(yards))) },
+    {
+      entries: row(
+        'Par',
+        (slot) => par[slot],
+        (slots) => sum(slots.map((slot) => par[slot])),
+      ),
+      fill: '#d9e2d3',
+    },
+    ...players,
+    {
+      entries: row(
+        '',
+        () => '',
+        () => '',
+      ),
+    },
+    {
+      entries: row(
+        'Index',
+        (slot) => (((slot % 9) * 4 + 3) % 9) * 2 + 1 + Math.floor(slot / 9),
+        () => '',
+      ),
+      fill: '#e8e4d2',
+    },
+  ];
+}
+
+function write(
+  { text, circled }: Entry,
+  x: number,
+  y: number,
+  room: number,
+  { handwritten, colour }: TableRow,
+  random: Random,
+): string {
+  const letters = [...text.normalize('NFD').replace(/\p{M}/gu, '').toUpperCase()];
+  const shake: Random = handwritten ? random : () => 0;
+  const scale = Math.min(
+    handwritten ? (circled ? 2.3 : 3.1) + shake(0.35) : 2.1,
+    (room - 14) / (letters.length * 8),
+  );
+  const paths = letters.map((letter, place) => {
+    const strokes = ((handwritten ? HAND : PRINT)[letter] ?? '').replace(
+      /-?\d*\.?\d+/g,
+      (value) => ` ${Number(value) + shake(0.3)}`,
+    );
+    return `<path transform="translate(${(place - letters.length / 2) * 8 + 1} -5)" d="${strokes}"/>`;
+  });
+  const ring = circled ? `<ellipse rx="${9.6 + shake(0.5)}" ry="${9.2 + shake(0.5)}"/>` : '';
+  const pen = handwritten
+    ? `stroke="#3b3d4a" stroke-width="${2.4 / scale}"`
+    : `stroke="${colour ?? '#161616'}" stroke-width="1.2"`;
+  return `<g transform="translate(${x + shake(circled ? 2 : 6)} ${y + shake(circled ? 2 : 5)}) skewX(${shake(9) - (handwritten ? 4 : 0)}) scale(${scale})" ${pen}>${paths.join('')}${ring}</g>`;
+}
+
+/** Gives a JPEG of at most 1600 pixels a side, as the app would send. */
+export function drawCard(card: SampleCard): Promise<Buffer> {
+  const random = seededRandom(card.seed ?? 1);
+  const table = tableOf(card);
+  const [heading, hole, total, lane] = card.downward ? [70, 58, 58, 120] : [220, 64, 88, 60];
+  const sizes = table[0].entries.map((_, index) => (index === 0 ? heading : index % 10 === 0 ? total : hole));
+  const upright = (along: number, across: number): number[] =>
+    card.downward ? [across, along] : [along, across];
+  const cells = table.flatMap((row, rowIndex) =>
+    row.entries.map((entry, index) => {
+      const [x, y] = upright(MARGIN + sum(sizes.slice(0, index)), MARGIN + rowIndex * lane);
+      const [width, height] = upright(sizes[index], lane);
+      return {
+        ruling: `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${row.fill ?? 'none'}" stroke="#555" stroke-width="1.5"/>`,
+        writing: write(entry, x + width / 2, y + height / 2, width, row, random),
+      };
+    }),
+  );
+  const [width, height] = upright(sum(sizes) + 2 * MARGIN, table.length * lane + 2 * MARGIN);
+  const svg = `<svg width="${width}" height="${height}" fill="none" stroke-linecap="round" stroke-linejoin="round">
+    <rect width="100%" height="100%" fill="#f6f4ec"/>${cells.map((cell) => cell.ruling).join('')}${cells.map((cell) => cell.writing).join('')}</svg>`;
+  return photograph(Buffer.from(svg), card);
+}

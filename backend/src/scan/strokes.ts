@@ -1,0 +1,133 @@
+// Turns several looks at a player's nine into strokes, each with an honest confidence.
+import { SURE } from '@carryover/core/protocol/scans';
+import type { Strokes } from '@carryover/core/round/card';
+import { LIMITS } from '@carryover/core/round/limits';
+import { ENTRIES, isLegible, likeliest, type Look, type Odds } from './cells/figures';
+import { best, mean, normalized, range, sum } from './numbers';
+
+export type Notation = 'strokes' | 'toPar';
+
+export interface Verdict {
+  strokes: Strokes;
+  confidence: number;
+}
+
+const STROKES = range(LIMITS.maxStrokes + 1);
+const DOUBTFUL = SURE - 0.1;
+/** How often each score is made, from two under par upward. It only breaks near ties. */
+const USUAL = [0.02, 0.3, 1, 1, 1, 0.7, 0.5, 0.3, 0.15];
+const usual = (overPar: number): number => USUAL[overPar + 2] ?? (overPar < 0 ? 0.005 : 0.05);
+
+const oddsAt = (looks: Look[], hole: number): Odds[] =>
+  looks.flatMap((look) => (look.holes[hole] ? [look.holes[hole]] : []));
+
+const averaged = (all: number[][]): number[] =>
+  all[0].map((_, entry) => mean(all.map((odds) => odds[entry])));
+
+function strokesFor(entry: string, par: number, notation: Notation): number {
+  if (notation === 'strokes') return /^\d+$/.test(entry) ? Number(entry) : NaN;
+  return par + (Number(entry) || 0);
+}
+
+/** `unclear` is too low for strokes, yet has none of the noughts, ones and signs of counting against par. */
+export function notationOf(nines: { looks: Look[]; pars: number[] }[]): Notation | 'unclear' {
+  const cells = nines.flatMap(({ looks, pars }) =>
+    pars.flatMap((par, hole) => {
+      const all = oddsAt(looks, hole);
+      return all.length > 0 && isLegible(averaged(all)) ? [{ par, entry: likeliest(averaged(all)) }] : [];
+    }),
+  );
+  const relative = cells.filter(({ entry }) => /^([01E]|[+-]\d)$/.test(entry)).length;
+  const overPar = mean(cells.map(({ entry, par }) => (Number(entry) || 0) - par));
+  if (relative >= Math.max(1, cells.length / 4) || (cells.length >= 3 && overPar < -1.2)) return 'toPar';
+  return overPar < -0.5 ? 'unclear' : 'strokes';
+}
+
+/** For each look, the chance of each number of strokes. */
+function chancesByLook(looks: Look[], hole: number, par: number, notation: Notation): number[][] {
+  return oddsAt(looks, hole).map((odds) => {
+    const chances = STROKES.map(() => 0);
+    ENTRIES.forEach((entry, index) => {
+      const strokes = strokesFor(entry, par, notation);
+      if (strokes >= 1 && strokes <= LIMITS.maxStrokes) chances[strokes] += odds[index];
+    });
+    // The cell is known to hold a score, so rival letters count for little, unless they had nearly all the odds.
+    return chances.map((chance) => chance / (0.85 * sum(odds) + 0.15));
+  });
+}
+
+function convolve(a: number[], b: number[]): number[] {
+  const result = new Array<number>(a.length + b.length - 1).fill(0);
+  a.forEach((first, i) => b.forEach((second, j) => (result[i + j] += first * second)));
+  return result;
+}
+
+const sumOdds = (beliefs: number[][]): number[] => beliefs.reduce(convolve, [1]);
+
+/** The chance that the written total stands for each sum. It is gross, or counted against par like the cells. */
+function writtenTotal(
+  looks: Look[],
+  parTotal: number,
+  notation: Notation,
+): ((total: number) => number) | null {
+  const totals = looks.flatMap((look) => (look.total ? [look.total] : []));
+  if (totals.length === 0) return null;
+  const odds = averaged(totals);
+  return (total) => (odds[total] ?? 0) + (notation === 'toPar' ? (odds[total - parTotal] ?? 0) : 0);
+}
+
+/** Golfers add up wrongly, and totals are misread, so a total sways a cell but never dictates it. */
+const TOTAL_SLIP = 0.03;
+
+/** One verdict a hole, or null where the cell is blank. */
+export function judgeNine(looks: Look[], pars: number[], notation: Notation): (Verdict | null)[] {
+  const cells = pars.flatMap((par, hole) => {
+    const byLook = chancesByLook(looks, hole, par, notation);
+    if (byLook.length === 0) return [];
+    const pooled = STROKES.map((strokes) =>
+      Math.exp(mean(byLook.map((chances) => Math.log(chances[strokes] + 0.002)))),
+    );
+    const belief = normalized(
+      pooled.map((chance, strokes) => (strokes === 0 ? 0 : chance * usual(strokes - par))),
+    );
+    return [{ hole, par, byLook, belief }];
+  });
+  const total = writtenTotal(looks, sum(cells.map((cell) => cell.par)), notation) ?? (() => 0);
+
+  const judged = cells.map((cell) => {
+    const rest = sumOdds(cells.filter((other) => other !== cell).map((other) => other.belief));
+    const support = (strokes: number): number =>
+      TOTAL_SLIP + sum(rest.map((chance, others) => chance * total(others + strokes)));
+    const belief = normalized(cell.belief.map((chance, strokes) => chance * support(strokes)));
+    const strokes = best(STROKES, (candidate) => belief[candidate]);
+    const seen = cell.byLook.map((chances) => chances[strokes]);
+    return { ...cell, strokes, chance: belief[strokes], weakest: Math.min(...seen), average: mean(seen) };
+  });
+
+  const added = sum(judged.map((cell) => cell.strokes));
+  const addsUp = total(added) > 0.4;
+  const isClear = (cell: (typeof judged)[number]): boolean =>
+    cell.chance > 0.97 &&
+    cell.strokes >= Math.max(3, cell.par - 1) &&
+    cell.strokes <= cell.par + 5 &&
+    (addsUp ? cell.average > 0.6 : cell.weakest > 0.6 && cell.average > 0.85);
+  // A plain total that disagrees, with no doubtful cell to blame, puts the whole nine in doubt.
+  const disputed =
+    !addsUp && judged.every(isClear) && range(19, added - 9).some((other) => total(other) > 0.8);
+
+  return pars.map((_, hole) => {
+    const cell = judged.find((candidate) => candidate.hole === hole);
+    if (cell === undefined) return null;
+    const sure = isClear(cell) && !disputed && notation === 'strokes';
+    const isGuess = cell.average < 0.002 && !addsUp;
+    return {
+      strokes: isGuess ? null : cell.strokes,
+      confidence: sure ? cell.chance : Math.min(DOUBTFUL, cell.chance * cell.average),
+    };
+  });
+}
+
+export const doubted = (verdict: Verdict): Verdict => ({
+  ...verdict,
+  confidence: Math.min(DOUBTFUL, verdict.confidence),
+});

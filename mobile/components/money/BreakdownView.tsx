@@ -66,20 +66,22 @@ export function BreakdownView(props: BreakdownViewProps): ReactElement {
         <Empty message="No bets here. The organizer can add a game from the round menu." />
       )}
       {games.map((game, gameIndex) => (
-        <Section
-          key={game.gameId}
-          label={game.heading}
-          right={game.bets.length > 1 && games.length > 1 && <Amount cents={game.cents} size="row" />}
-        >
-          {game.bets.map((bet, betIndex) => (
-            <BetCard
-              key={bet.bet}
-              bet={bet}
-              startsOpen={gameIndex === 0 && betIndex === 0}
-              terms={game.terms}
-            />
-          ))}
-        </Section>
+        <View key={game.gameId} testID="game">
+          {' '}
+          <Section
+            label={game.heading}
+            right={game.bets.length > 1 && games.length > 1 && <Amount cents={game.cents} size="row" />}
+          >
+            {game.bets.map((bet, betIndex) => (
+              <BetCard
+                key={bet.bet}
+                bet={bet}
+                startsOpen={gameIndex === 0 && betIndex === 0}
+                terms={game.terms}
+              />
+            ))}
+          </Section>
+        </View>
       ))}
       {isWhole && <HeadToHead {...props} />}
     </>

@@ -1,0 +1,121 @@
+import { sheetOf, stripNet, sumOf } from './support/money';
+import { scorecardPath } from './support/scorecard';
+import { expect, expectAccessible, screenshots, test } from './support/test';
+
+const SCORES = {
+  Ana: [4, 5, 3, 4, 4, 5],
+  Ben: [5, 4, 4, 6, 4, 5],
+  Cy: [5, 5, 4, 5, 4],
+  Dee: [6, 4, 5, 5, 5, 4],
+};
+
+test('check 4: the rows of a breakdown sum to the amount tapped', async ({ api, phone }) => {
+  const ana = await api.signUp('Ana');
+  const round = await api.createRound(ana, {
+    players: [ana, { name: 'Ben', handicap: 1 }, { name: 'Cy', handicap: 20 }, 'Dee'],
+    games: [
+      { type: 'nassau', sides: [['Ana'], ['Ben']], options: { autoPress: true } },
+      { type: 'skins', options: { carryover: true } },
+      {
+        type: 'cube',
+        sides: [
+          ['Ana', 'Dee'],
+          ['Ben', 'Cy'],
+        ],
+        net: true,
+      },
+      { type: 'sixes' },
+      { type: 'stableford', stake: 100 },
+      { type: 'sixpoint', playerIds: ['Ana', 'Ben', 'Dee'] },
+      { type: 'ninepoint', playerIds: ['Ana', 'Cy', 'Dee'], net: true },
+    ],
+  });
+  await api.score(ana, round, SCORES);
+  const page = await phone({ user: ana, path: scorecardPath(round) });
+  const sheet = sheetOf(page);
+
+  for (const player of ['Ana', 'Cy']) {
+    await stripNet(page, player).tap();
+    await expect(sheet.getByTestId('breakdown-total')).toHaveText(await stripNet(page, player).innerText());
+    await screenshots(page, `breakdown-${player}`);
+    const closed = sheet.getByRole('button', { expanded: false });
+    while ((await closed.count()) > 0) await closed.first().click();
+    for (const bet of await sheet.getByTestId('bet').all()) {
+      const worth = await sumOf(bet.getByTestId('bet-total'));
+      expect(await sumOf(bet.getByTestId('row-change'))).toBe(worth);
+      expect(await sumOf(bet.getByTestId('row-total').last())).toBe(worth);
+    }
+    const tapped = await sumOf(stripNet(page, player));
+    expect(tapped).not.toBe(0);
+    expect(await sumOf(sheet.getByTestId('row-change'))).toBe(tapped);
+    await expectAccessible(page);
+    await sheet.getByRole('button', { name: 'Done' }).tap();
+    await expect(sheet).toBeHidden();
+  }
+});
+
+test('an open breakdown names the score it waits for, and follows other phones', async ({ api, phone }) => {
+  const ana = await api.signUp('Ana');
+  const round = await api.createRound(ana, { games: [{ type: 'skins', options: { carryover: true } }] });
+  await api.score(ana, round, SCORES);
+  const page = await phone({
+    guest: await api.join(null, round, { playerId: 'Dee' }),
+    path: scorecardPath(round),
+  });
+  const sheet = sheetOf(page);
+
+  await stripNet(page, 'Dee').tap();
+  await expect(sheet.getByRole('heading', { name: 'Your money' })).toBeVisible();
+  await expect(sheet.getByRole('row', { name: /^Hole 6/ })).toContainText('Waiting for Cy');
+  await expect(sheet.getByTestId('breakdown-total')).toHaveText('−$20');
+
+  await api.change(ana, round, { type: 'score.set', playerId: 'Cy', hole: 6, strokes: 5 });
+  await expect(sheet.getByRole('row', { name: /^Hole 6/ })).toContainText('Won with a 4');
+  await expect(sheet.getByTestId('breakdown-total')).toHaveText('+$10');
+
+  await sheet.getByRole('button', { name: /^v Ana −\$10/ }).tap();
+  await expect(sheet.getByRole('heading', { name: 'You v Ana' })).toBeVisible();
+  expect(await sumOf(sheet.getByTestId('row-change'))).toBe(-10);
+  await page.keyboard.press('Escape');
+  await expect(sheet).toBeHidden();
+});
+
+test('with 16 players the strip shows one foursome, and the field is one tap away', async ({
+  api,
+  phone,
+}) => {
+  const ana = await api.signUp('Ana');
+  const others = ['Maximiliana Featherstonehaugh', 'Mike Smith', 'Mike Tan', ...'EFGHIJKLMNOP'];
+  const round = await api.createRound(ana, {
+    players: [ana, ...others],
+    games: [
+      { type: 'skins', stake: 1_000_000 },
+      { type: 'stableford', stake: 100 },
+    ],
+  });
+  await api.score(ana, round, {
+    Ana: [4],
+    ...Object.fromEntries(others.map((name) => [name, [name === 'P' ? 3 : 4]])),
+  });
+  const page = await phone({ user: ana, path: scorecardPath(round), size: 'small' });
+  const sheet = sheetOf(page);
+
+  await expect(page.getByTestId('money-strip').getByRole('button')).toHaveText([
+    /^You/,
+    /^Max/,
+    /^Mike S/,
+    /^Mike T/,
+    'All16',
+  ]);
+  await screenshots(page, 'strip-field');
+  await page.getByRole('button', { name: "All 16 players' money" }).tap();
+  const field = sheet.getByTestId('nets').getByRole('button');
+  await expect(field).toHaveCount(16);
+  await screenshots(page, 'field');
+  await expectAccessible(page);
+  await field.first().tap();
+  await expect(sheet.getByTestId('breakdown-total')).toHaveText('+$150,015');
+  await screenshots(page, 'field-player');
+  await sheet.getByRole('button', { name: 'Back' }).tap();
+  await expect(field).toHaveCount(16);
+});

@@ -1,9 +1,9 @@
+import { button } from './support/find';
 import { paymentsOn, sheetOf, sumOf } from './support/money';
 import { keyIn, scorecardPath } from './support/scorecard';
 import { expect, expectAccessible, screenshots, test } from './support/test';
 
 const endPath = (round) => `/round/${round.id}/end`;
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const pars = (count) => Array(count).fill(4);
 
 test('check 5: nets of +30, +10, −25 and −15 settle in three payments', async ({ api, phone }) => {
@@ -26,7 +26,7 @@ test('check 5: nets of +30, +10, −25 and −15 settle in three payments', asyn
   await screenshots(page, 'end');
 
   await button(page, 'End round').tap();
-  await expect(page.getByText('Group 1: 2–18.')).toBeVisible();
+  await expect(page.getByText('Group 1, missing holes: 2–18.')).toBeVisible();
   await screenshots(page, 'end-confirm');
   await button(page, 'Keep playing').tap();
   expect((await api.getRound(ana, round)).status).toBe('live');
@@ -92,7 +92,7 @@ test('the organizer sees which group has holes missing and no signal', async ({ 
   await screenshots(page, 'end-groups');
   await expectAccessible(page);
   await button(page, 'End round').tap();
-  await expect(page.getByText('Group 2: 7 (Flo), 8–9. Eli not connected.')).toBeVisible();
+  await expect(page.getByText('Group 2, missing holes: 7 (Flo), 8–9. Eli not connected.')).toBeVisible();
 });
 
 test('a round that moves while the organizer confirms is not ended until they confirm again', async ({

@@ -1,24 +1,17 @@
 // The one table of games, and what can be said of a game before it is played.
-import type { Card, Game, GameType, Player } from '../round/card';
+import type { Card, Game, Player } from '../round/card';
 import { cube } from './cube';
 import { readGameCard, type GameCard } from './gameCard';
 import { nassau } from './nassau';
-import type { GameRules } from './rules';
 import { sideOf } from './sides';
 import { sixes } from './sixes';
 import { skins } from './skins';
 import { ninepoint, sixpoint } from './splitPoints';
 import { stableford } from './stableford';
 
-export const GAMES: Record<GameType, GameRules> = {
-  nassau,
-  skins,
-  cube,
-  sixes,
-  stableford,
-  sixpoint,
-  ninepoint,
-};
+export const GAMES = { nassau, skins, cube, sixes, stableford, sixpoint, ninepoint };
+
+export type GameType = keyof typeof GAMES;
 
 export const GAME_TYPES = Object.keys(GAMES) as GameType[];
 

@@ -7,6 +7,8 @@ import { nameAt, viewerPlace, type Voice } from './voice';
 /** By position, then place. Null for a hole that does not count, or a player who is not in on it. */
 export type PointsTable = ((number | null)[] | null)[];
 
+export const POINTS_BET = 'points';
+
 /** More rivals than this are summed up, not listed. */
 const MOST_LISTED = 3;
 
@@ -17,41 +19,47 @@ const totalsOf = ({ players }: GameCard, table: PointsTable): number[] =>
 const ranking = (totals: readonly number[]): number[] =>
   totals.map((_, place) => place).sort((one, other) => totals[other] - totals[one]);
 
-/** "2 pts v 3, 1, 0", or in a large field "2 pts v 21 by 15 others". */
-function against(points: readonly (number | null)[], place: number): string {
-  const others = points.filter((each, other): each is number => each !== null && other !== place);
-  const sum = others.reduce((total, each) => total + each, 0);
-  const rivals = others.length > MOST_LISTED ? `${sum} by ${others.length} others` : others.join(', ');
-  return `${countOf(points[place] ?? 0, 'pt')} v ${rivals}`;
+/** "3, 1, 0", or in a large field "21 by 15 others". */
+function rivalsPoints(points: readonly (number | null)[], rivals: readonly number[]): string {
+  const earned = rivals.flatMap((rival) => points[rival] ?? []);
+  if (earned.length === 0) return 'no score';
+  const sum = earned.reduce((total, each) => total + each, 0);
+  return earned.length > MOST_LISTED ? `${sum} by ${earned.length} others` : earned.join(', ');
 }
 
+/** "14 points · Ben 12, Cy 9" */
+function status(gameCard: GameCard, totals: number[], place: number, rivals: number[], voice: Voice): string {
+  const named = (rival: number): string => `${nameAt(gameCard, voice, rival, 'you')} ${totals[rival]}`;
+  const [best] = ranking(totals).filter((other) => other !== place);
+  const theirs =
+    rivals.length > MOST_LISTED ? `best of the rest: ${named(best)}` : rivals.map(named).join(', ');
+  return `${countOf(totals[place], 'point')} · ${theirs}`;
+}
+
+/** A row reads "5 for 2 pts v 3, 1": the score, its points, then the rivals' points in the status's order. */
 export function pointsStory(
   gameCard: GameCard,
-  bet: string,
   table: PointsTable,
   place: number,
   voice: Voice,
+  rival?: number,
 ): BetStory {
-  let running = 0;
-  const holes = table.map((points) => {
-    if (points === null) return null;
-    running += points[place] ?? 0;
-    const result = points[place] === null ? 'Not playing' : against(points, place);
-    return { result, standing: String(running) };
-  });
   const totals = totalsOf(gameCard, table);
-  const others = totals.map((_, other) => other).filter((other) => other !== place);
-  const rivals =
-    others.length > MOST_LISTED
-      ? ranking(totals)
-          .filter((other) => other !== place)
-          .slice(0, 1)
-      : others;
-  const theirs = rivals
-    .map((other) => `${nameAt(gameCard, voice, other, 'You')} ${totals[other]}`)
-    .join(', ');
-  const status = `${countOf(totals[place], 'point')} · ${others.length > MOST_LISTED ? 'best of the rest: ' : ''}${theirs}`;
-  return { bet, title: 'Points', status, standingLabel: 'Points', first: 0, holes };
+  const rivals = rival === undefined ? [...totals.keys()].filter((other) => other !== place) : [rival];
+  let running = 0;
+  const holes = table.map((points, position) => {
+    if (points === null) return null;
+    const own = points[place];
+    if (own === null) return { result: 'Not playing', standing: String(running) };
+    running += own;
+    const score = gameCard.scores[position]?.[place];
+    return {
+      result: `${score} for ${countOf(own, 'pt')} v ${rivalsPoints(points, rivals)}`,
+      standing: String(running),
+    };
+  });
+  const standing = status(gameCard, totals, place, rivals, voice);
+  return { bet: POINTS_BET, title: 'Points', status: standing, standingLabel: 'Pts', first: 0, holes };
 }
 
 /** The leader after a position, and the reader if that is someone else: "Ana 14, you 12". */

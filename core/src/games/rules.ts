@@ -43,8 +43,8 @@ export interface GameRules {
   howItPays(game: Game): string;
   /** Calls `pay` for all the money that has moved. This runs on every tap, so it builds no words. */
   play(gameCard: GameCard, pay: Pay): void;
-  /** Every bet, as the player at `place` sees it. */
-  explain(gameCard: GameCard, place: number, voice: Voice): BetStory[];
+  /** Every bet, as the player at `place` sees it. With a `rival`, only their money against that place is shown. */
+  explain(gameCard: GameCard, place: number, voice: Voice, rival?: number): BetStory[];
   /** Short phrases for what is at stake on a hole. */
   riding(gameCard: GameCard, position: number, voice: Voice): string[];
   /** How a hole went, or null if it has not counted. */

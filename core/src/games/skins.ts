@@ -46,7 +46,10 @@ function holeStory(
   if (winner === place) return { result: `Won with a ${lowest}`, standing };
   if (winner !== null)
     return { result: `${nameAt(gameCard, voice, winner, 'You')} won ${lowest}–${scores[place]}`, standing };
-  return { result: `Tied at ${lowest}${gameCard.game.options.carryover ? ', carries' : ''}`, standing };
+  return {
+    result: `Tied at ${lowest}${gameCard.game.options.carryover ? ', carries' : ', no skin'}`,
+    standing,
+  };
 }
 
 function status(gameCard: GameCard, played: SkinsHole[], place: number, voice: Voice): string {

@@ -1,10 +1,8 @@
 // 6-Point and 9-Point: three players split a hole's points. They differ only in where the count starts.
 import { formatMoney } from '../money/format';
 import { OUT, type GameCard } from './gameCard';
-import { pointsLine, pointsResult, pointsStory, type PointsTable } from './pointsWords';
+import { POINTS_BET, pointsLine, pointsResult, pointsStory, type PointsTable } from './pointsWords';
 import type { GameRules } from './rules';
-
-const BET = 'points';
 
 /** Points above the average: one for each player beaten, less one for each who was better. */
 const aboveAverage = (scores: readonly number[]): number[] =>
@@ -32,12 +30,12 @@ function splitPoints(average: number): GameRules {
           for (let to = 0; to < gaps.length; to++) {
             // One end of every payment is a single player, so the smaller gap is all that passes.
             const points = Math.min(-gaps[from], gaps[to]);
-            if (points > 0) pay(BET, holes[position], from, to, points * game.stake);
+            if (points > 0) pay(POINTS_BET, holes[position], from, to, points * game.stake);
           }
         }
       });
     },
-    explain: (gameCard, place, voice) => [pointsStory(gameCard, BET, pointsTable(gameCard), place, voice)],
+    explain: (gameCard, place, voice) => [pointsStory(gameCard, pointsTable(gameCard), place, voice)],
     riding: (gameCard, position, voice) => [
       `${title}: ${pointsLine(gameCard, pointsTable(gameCard), position, voice)}`,
     ],

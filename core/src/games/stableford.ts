@@ -2,10 +2,8 @@
 import { formatMoney } from '../money/format';
 import { parOf } from '../round/holes';
 import { countIn, OUT, type GameCard } from './gameCard';
-import { pointsLine, pointsResult, pointsStory, type PointsTable } from './pointsWords';
+import { POINTS_BET, pointsLine, pointsResult, pointsStory, type PointsTable } from './pointsWords';
 import type { GameRules } from './rules';
-
-const BET = 'points';
 
 const pointsFor = (score: number, par: number): number => Math.min(5, Math.max(0, 2 + par - score));
 
@@ -35,13 +33,15 @@ export const stableford: GameRules = {
         if (own === null) continue;
         for (let other = 0; other < one; other++) {
           const gap = own - (points[other] ?? own);
-          if (gap > 0) pay(BET, hole, other, one, gap * stake);
-          else if (gap < 0) pay(BET, hole, one, other, -gap * stake);
+          if (gap > 0) pay(POINTS_BET, hole, other, one, gap * stake);
+          else if (gap < 0) pay(POINTS_BET, hole, one, other, -gap * stake);
         }
       }
     });
   },
-  explain: (gameCard, place, voice) => [pointsStory(gameCard, BET, pointsTable(gameCard), place, voice)],
+  explain: (gameCard, place, voice, rival) => [
+    pointsStory(gameCard, pointsTable(gameCard), place, voice, rival),
+  ],
   riding: (gameCard, position, voice) => [
     `Stableford: ${pointsLine(gameCard, pointsTable(gameCard), position, voice)}`,
   ],

@@ -36,6 +36,7 @@ export interface BetBreakdown extends Pick<BetStory, 'bet' | 'title' | 'status' 
 
 export interface GameBreakdown {
   gameId: string;
+  title: string;
   /** "Nassau · $5 · You v Ben" */
   heading: string;
   /** How it pays and, in a net game, what each player plays off. */
@@ -121,12 +122,20 @@ export function breakdown(card: Card, scope: MoneyScope, voice: Voice): Breakdow
   ).map((gameCard) => {
     const { id: gameId, type, playerIds } = gameCard.game;
     const place = playerIds.indexOf(playerId);
+    const rival = opponentId === playerId ? undefined : playerIds.indexOf(opponentId);
     const entries = gameLedger(gameCard).filter(({ from, to }) => from === opponentId || to === opponentId);
     const bets = GAMES[type]
-      .explain(gameCard, place, voice)
+      .explain(gameCard, place, voice, rival)
       .map((story) => betBreakdown(gameCard, story, entries, place, voice));
     const heading = headingOf(gameCard, place, voice);
-    return { gameId, heading, terms: termsOf(gameCard, place, voice), cents: sumOf(bets), bets };
+    return {
+      gameId,
+      title: GAMES[type].title,
+      heading,
+      terms: termsOf(gameCard, place, voice),
+      cents: sumOf(bets),
+      bets,
+    };
   });
   return { cents: sumOf(games), games };
 }

@@ -28,11 +28,12 @@ export function gameLedger(gameCard: GameCard): LedgerEntry[] {
 export const ledger = (card: Card): LedgerEntry[] => gameCardsOf(card).flatMap(gameLedger);
 
 /** Adds up a game's entries as they are made, without keeping them. */
-function netsByPlace(card: Card, game: Game): number[] {
+function netsByPlace(card: Card, game: Game, onlyHole?: number): number[] {
   const totals = game.playerIds.map(() => 0);
   const gameCard = gameCardOf(card, game);
   if (gameCard === null) return totals;
-  GAMES[game.type].play(gameCard, (_bet, _hole, from, to, cents) => {
+  GAMES[game.type].play(gameCard, (_bet, hole, from, to, cents) => {
+    if (onlyHole !== undefined && hole !== onlyHole) return;
     totals[from] -= cents;
     totals[to] += cents;
   });
@@ -43,24 +44,29 @@ function netsByPlace(card: Card, game: Game): number[] {
 export const gameNets = (card: Card, game: Game): Nets =>
   Object.fromEntries(netsByPlace(card, game).map((cents, place) => [game.playerIds[place], cents]));
 
+function addUp(card: Card, onlyHole?: number): Nets {
+  const totals = new Map(card.players.map(({ playerId }) => [playerId, 0]));
+  for (const game of card.games) {
+    netsByPlace(card, game, onlyHole).forEach((cents, place) => {
+      const playerId = game.playerIds[place];
+      if (cents !== 0) totals.set(playerId, (totals.get(playerId) ?? 0) + cents);
+    });
+  }
+  return Object.fromEntries(totals);
+}
+
 // A card is never mutated, so everything on a screen can share one calculation.
 const netsByCard = new WeakMap<Card, Nets>();
 
 /** Every player's money as it stands. */
 export function netsOf(card: Card): Readonly<Nets> {
-  const known = netsByCard.get(card);
-  if (known) return known;
-  const totals = new Map(card.players.map(({ playerId }) => [playerId, 0]));
-  for (const game of card.games) {
-    netsByPlace(card, game).forEach((cents, place) => {
-      const playerId = game.playerIds[place];
-      if (cents !== 0) totals.set(playerId, (totals.get(playerId) ?? 0) + cents);
-    });
-  }
-  const nets = Object.fromEntries(totals);
+  const nets = netsByCard.get(card) ?? addUp(card);
   netsByCard.set(card, nets);
   return nets;
 }
+
+/** What one hole did to each player's money. */
+export const holeNets = (card: Card, hole: number): Nets => addUp(card, hole);
 
 /** What some entries did to a player's money. */
 export const totalFor = (playerId: string, entries: readonly LedgerEntry[]): number =>
@@ -77,10 +83,4 @@ export function whatIf(card: Card, playerId: string, hole: number, strokes: Stro
     return place < 0 ? sum : sum + netsByPlace(supposed, game)[place];
   }, 0);
   return net - netsOf(card)[playerId];
-}
-
-/** What one hole did to each player's money. */
-export function holeNets(card: Card, hole: number): Nets {
-  const entries = ledger(card).filter((entry) => entry.hole === hole);
-  return Object.fromEntries(card.players.map(({ playerId }) => [playerId, totalFor(playerId, entries)]));
 }

@@ -90,7 +90,20 @@ describe('the breakdown', () => {
     expect(match.terms).toContain('Handicaps off the low player: you 0, Ben 12');
     expect(match.bets[0].rows[0]).toMatchObject({ dots: 0, result: 'Lost 5–4' });
     expect(points.terms).toContain('Handicaps: you 8, Ben 20');
-    expect(points.bets[0].rows[0]).toMatchObject({ dots: 1, result: '2 pts v 3' });
+    expect(points.bets[0].rows[0]).toMatchObject({ dots: 1, result: '4 for 2 pts v 3' });
+  });
+
+  test('sums up a large field, and against one opponent shows only their points', () => {
+    const field = cardOf(
+      game('stableford', 'ABCDE'),
+      { A: '4', B: '5', C: '3', D: '4', E: '6' },
+      { players },
+    );
+    const betFor = (scope) =>
+      breakdown(field, { playerId: 'A', ...scope }, voiceFor(field, 'A')).games[0].bets[0];
+    expect(betFor({}).status).toBe('2 points · best of the rest: Cy 3');
+    expect(rowsOf(betFor({}))).toEqual(['1 | 4 for 2 pts v 6 by 4 others | 2 | 10 | 10']);
+    expect(rowsOf(betFor({ opponentId: 'C' }))).toEqual(['1 | 4 for 2 pts v 3 | 2 | -5 | -5']);
   });
 
   test('shows a declined double at the value before it', () => {

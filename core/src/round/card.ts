@@ -1,6 +1,7 @@
 // The part of a round that decides the money. Amounts are integer cents.
+import type { GameType } from '../games/index';
 
-export type GameType = 'nassau' | 'skins' | 'cube' | 'sixes' | 'stableford' | 'sixpoint' | 'ninepoint';
+export type { GameType };
 
 export interface Course {
   courseName: string;

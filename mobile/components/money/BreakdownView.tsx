@@ -61,6 +61,15 @@ export function BreakdownView(props: BreakdownViewProps): ReactElement {
           {voice.finished ? `final · ${round.courseName}` : standing}
         </Text>
       </View>
+      {games.length > 1 && (
+        <View style={styles.summary}>
+          {games.map((game) => (
+            <Text key={game.gameId} variant="detail">
+              {game.title} <Amount cents={game.cents} size="detail" />
+            </Text>
+          ))}
+        </View>
+      )}
       {source.withPayments && <SettledBy round={round} voice={voice} playerId={source.playerId} />}
       {games.length === 0 && (
         <Empty message="No bets here. The organizer can add a game from the round menu." />
@@ -90,6 +99,7 @@ export function BreakdownView(props: BreakdownViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   headline: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: space.md },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.gutter, marginTop: -space.row },
   total: { fontSize: 42 },
   caption: { flexShrink: 1 },
 });

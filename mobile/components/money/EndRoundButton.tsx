@@ -13,9 +13,9 @@ import type { GroupReport } from './useGroupReports';
 function questionAbout(incomplete: GroupReport[]): Question {
   const lines = incomplete.map(
     ({ foursome, missing, phones, isOutOfReach }) =>
-      `Group ${foursome}: ${missing}.${isOutOfReach ? ` ${phones}.` : ''}`,
+      `Group ${foursome}, missing holes: ${missing}.${isOutOfReach ? ` ${phones}.` : ''}`,
   );
-  const warning = 'Those holes will not count, and no score can be added or changed afterwards.';
+  const warning = 'A hole counts for nothing in any game that lacks a score on it. Ending locks the card.';
   return {
     title: 'End with holes missing?',
     message: [...lines, '', warning].join('\n'),

@@ -1,7 +1,7 @@
 // The three ways in which a request fails, each with a sentence for the golfer.
 import type { Problem } from '@carryover/core/protocol/problem';
 
-/** Only `refused` is our server's own word. `garbled` is anything else, such as a proxy's error page. */
+/** `refused` is a considered answer. `garbled` is anything else, such as a proxy's error page. */
 type Failure = 'refused' | 'unreachable' | 'garbled';
 
 const UNREACHABLE: Problem = {
@@ -27,6 +27,9 @@ export class ApiError extends Error {
 export const unreachable = (): ApiError => new ApiError('unreachable', null, UNREACHABLE);
 
 export const garbled = (status: number | null): ApiError => new ApiError('garbled', status, GARBLED);
+
+/** The app's own refusal, for screens to show as they would the server's. */
+export const refusal = (problem: Problem): ApiError => new ApiError('refused', null, problem);
 
 export const problemOf = (error: unknown): Problem =>
   error instanceof ApiError ? error.problem : UNEXPECTED;

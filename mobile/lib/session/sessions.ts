@@ -2,7 +2,7 @@
 import type { Profile, SessionReply } from '@carryover/core/protocol/accounts';
 import type { GuestPass } from '@carryover/core/protocol/joining';
 import { PROBLEMS } from '@carryover/core/protocol/problem';
-import { isRefusal } from '../api/errors';
+import { isRefusal, refusal } from '../api/errors';
 import type { Exchange, Http, Method } from '../api/http';
 import { type AppStore, sessionChanged } from '../store/store';
 import { type Disk, KEYS, type Saved } from '../sync/disk';
@@ -16,6 +16,11 @@ export interface RequestOptions extends Omit<Exchange, 'token'> {
 }
 
 const tokenKey = (actorId: string): string => `carryover.token.${actorId}`;
+
+const CANNOT_SAVE = {
+  key: 'storage.unavailable',
+  message: 'This phone can’t save anything. Free some space, or allow this site’s data, and try again.',
+};
 
 export class Sessions {
   constructor(
@@ -53,7 +58,7 @@ export class Sessions {
 
   /** Guest passes follow their holder into the account, which then adopts their seats. */
   signIn = async ({ token, user }: SessionReply): Promise<void> => {
-    await this.vault.write(tokenKey(user.id), token);
+    await this.saveToken(user.id, token);
     if (this.current.user !== null && this.current.user.id !== user.id) await this.signOut();
     for (const pass of this.current.passes.filter(({ accountId }) => accountId === null)) {
       const use = pass.use === 'current' ? 'adopting' : pass.use;
@@ -61,7 +66,7 @@ export class Sessions {
     }
     this.disk.write(KEYS.user, { kind: 'user', user });
     await this.reload();
-    if (this.current.user === null) throw new Error('The session could not be saved');
+    if (this.current.user === null) throw refusal(CANNOT_SAVE);
   };
 
   /** Needs no signal: the server is told if it can be reached. */
@@ -79,7 +84,7 @@ export class Sessions {
   };
 
   async addPass(roundId: string, { guestId, token }: GuestPass): Promise<void> {
-    await this.vault.write(tokenKey(guestId), token);
+    await this.saveToken(guestId, token);
     this.retirePassFor(roundId);
     const pass: Pass = { guestId, roundId, accountId: this.current.user?.id ?? null, use: 'current' };
     this.putPass(pass, { ...this.current.tokens, [guestId]: token });
@@ -131,6 +136,10 @@ export class Sessions {
     this.change(SIGNED_OUT);
     if (user) await this.vault.remove(tokenKey(user.id));
     await this.disk.flushed();
+  }
+
+  private saveToken(actorId: string, token: string): Promise<void> {
+    return this.vault.write(tokenKey(actorId), token).catch(() => Promise.reject(refusal(CANNOT_SAVE)));
   }
 
   private putPass(pass: Pass, tokens: Session['tokens']): void {

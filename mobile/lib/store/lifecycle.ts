@@ -1,6 +1,7 @@
 // Passes the device's news to the client, and the client's to the screens and the query cache.
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
+import { isRefusal } from '../api/errors';
 import { ROUNDS_KEY } from '../api/rounds';
 import { client } from '../sync/appClient';
 import { keepAppOffline } from '../sync/keepAppOffline';
@@ -23,12 +24,16 @@ function keepAppOfflineWhenNeeded(): void {
   if ((session.user !== null || session.passes.length > 0) && !health.offline) keepAppOffline();
 }
 
+function retryUnansweredQueries(): void {
+  void queryClient.invalidateQueries({
+    predicate: ({ state }) => state.error !== null && !isRefusal(state.error),
+  });
+}
+
 export const followClient = (): Cancel[] => [
   client.store.subscribe(keepAppOfflineWhenNeeded),
   client.news.conflict.on(toast),
   client.news.userChanged.on(() => queryClient.clear()),
   client.news.listChanged.on(() => void queryClient.invalidateQueries({ queryKey: ROUNDS_KEY })),
-  client.news.reconnected.on(
-    () => void queryClient.invalidateQueries({ predicate: ({ state }) => state.status === 'error' }),
-  ),
+  client.news.reconnected.on(retryUnansweredQueries),
 ];

@@ -41,8 +41,10 @@ export function createClient(ports: Ports): Client {
   const link = new Link(ports, serverClock, {
     onMessage(target, message) {
       setOffline(false);
-      if (message.type === 'pong') disk.write(KEYS.clock, { kind: 'clock', reading: serverClock.reading });
-      if (message.type === 'pong') disk.retryFailed();
+      if (message.type === 'pong') {
+        disk.retryFailed();
+        disk.write(KEYS.clock, { kind: 'clock', reading: serverClock.reading });
+      }
       dispatcher.onMessage(target, message);
     },
     onDown: (target) => dispatcher.onDown(target),
@@ -55,7 +57,7 @@ export function createClient(ports: Ports): Client {
     if (offline === store.getState().health.offline) return;
     store.dispatch(healthChanged({ offline }));
     if (offline) return;
-    wake();
+    link.check();
     news.reconnected.emit();
   }
 
@@ -80,7 +82,7 @@ export function createClient(ports: Ports): Client {
   function followSession(before: Session, after: Session): void {
     if (after.user?.id !== before.user?.id) {
       for (const replica of replicas.all())
-        if (replica.actorId === before.user?.id && !speaksFor(after, replica.actorId))
+        if (speaksFor(before, replica.actorId) && !speaksFor(after, replica.actorId))
           replicas.forget(replica);
       news.userChanged.emit();
     }
@@ -120,11 +122,12 @@ export function createClient(ports: Ports): Client {
       for (const replica of replicas.all()) if (actors.includes(replica.actorId)) replicas.drop(replica);
     },
     wake,
-    networkChanged: (connected) => (connected ? wake() : link.reconnect()),
+    networkChanged: (connected) => (connected ? wake() : dispatcher.startAfresh()),
     otherTabWrote(key, text) {
       if (isSessionKey(key)) return void sessions.reload();
       const record = readRecord(key, text);
-      if (record === null) return;
+      // The socket brings the same round with its events, which alerts and toasts need.
+      if (record === null || (record.kind === 'round' && link.carries(record))) return;
       replicas.restore([record]);
       dispatcher.sendQueues();
     },

@@ -18,8 +18,9 @@ export function conflictBetween(earlier: Replica, later: Replica): string | null
         const [loser, winner] = [before.stamps[playerId][slot], after.stamps[playerId][slot]];
         const strokes = before.scores[playerId][slot];
         if (!loser || !winner || strokes === after.scores[playerId][slot]) return [];
-        const wasShown = strokes !== null || own.has(loser.changeId);
-        return wasShown && !own.has(winner.changeId) && !refused.has(loser.changeId) ? { hole, name } : [];
+        // Someone who fixes their own entry, as each tap of a stepper does, is at odds with nobody.
+        const contested = own.has(loser.changeId) || (strokes !== null && loser.by !== winner.by);
+        return contested && !own.has(winner.changeId) && !refused.has(loser.changeId) ? { hole, name } : [];
       }),
     );
   if (lost.length === 0) return null;

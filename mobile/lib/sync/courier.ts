@@ -30,8 +30,10 @@ export class Courier {
   private running: Promise<unknown> | null = null;
   private stopped = false;
   private stale = false;
+  private announced = -1;
   private arrived = false;
   private batchSize = BATCH_SIZE;
+  private request: AbortController | null = null;
   private cancelPatience: Cancel | null = null;
 
   constructor(
@@ -61,6 +63,13 @@ export class Courier {
     this.nudge();
   }
 
+  /** The server has said which revision it is at. A snapshot that is on its way may already cover it. */
+  hear(revision: number): void {
+    this.announced = revision;
+    this.stale ||= revision < this.inbox.revision;
+    this.nudge();
+  }
+
   /** The player is looking at the round, so their seat should show as joined. */
   arrive(): void {
     this.arrived = true;
@@ -74,6 +83,11 @@ export class Courier {
     this.hurry();
     const failure = await this.running;
     if (failure) throw failure;
+  }
+
+  /** A request that left on a network which has since gone would only hold up the queue until its deadline. */
+  abandonRequest(): void {
+    this.request?.abort();
   }
 
   stop(): void {
@@ -103,7 +117,8 @@ export class Courier {
     if (this.stopped) return null;
     if (passOf(parts.sessions.current, id.actorId)?.use === 'adopting') return () => this.adopt();
     if (inbox.unanswered().length > 0) return () => this.send();
-    if (this.stale || (inbox.behind && !parts.link.carries(id))) return () => this.fetchRound('GET', '');
+    const missedSome = this.announced > inbox.revision || (inbox.behind && !parts.link.carries(id));
+    if (this.stale || missedSome) return () => this.fetchRound('GET', '');
     if (this.arrived && this.seatLooksEmpty()) return () => this.takeSeat();
     this.arrived = false;
     this.awaitEvents();
@@ -168,6 +183,7 @@ export class Courier {
   private async fetchRound(method: Method, path: string): Promise<void> {
     const takeSnapshot = this.inbox.expectSnapshot();
     this.stale = false;
+    this.announced = -1;
     try {
       const { round } = await this.call<RoundReply>(method, path, method === 'POST' ? {} : undefined);
       if (round?.id !== this.id.roundId) throw garbled(null);
@@ -214,9 +230,11 @@ export class Courier {
         openedAt,
       };
       replicas.put(withChanges(account, [...pending, ...refused]));
-      replicas.drop(this.id);
+      // Emptied before its pass goes and dropped after, so that the screen always has a round to show.
+      replicas.put({ ...this.replica, confirmed: null, pending: [], refused: [] });
       this.parts.news.listChanged.emit();
       await sessions.removePass(guestId);
+      replicas.drop(this.id);
     } catch (error) {
       if (this.stopped || !isFinal(error)) throw error;
       sessions.setPassUse(guestId, 'current');
@@ -240,7 +258,9 @@ export class Courier {
     as = this.id.actorId,
   ): Promise<Reply> {
     const url = `/rounds/${encodeURIComponent(this.id.roundId)}${path}`;
-    const reply = await this.parts.sessions.requestAs<Reply>(as, method, url, { body });
+    this.request = new AbortController();
+    const { signal } = this.request;
+    const reply = await this.parts.sessions.requestAs<Reply>(as, method, url, { body, signal });
     if (this.stopped) throw unreachable();
     return reply;
   }

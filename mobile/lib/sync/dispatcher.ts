@@ -54,6 +54,11 @@ export class Dispatcher {
     for (const { courier } of this.couriers.values()) courier.hurry();
   }
 
+  startAfresh(): void {
+    for (const { courier } of this.couriers.values()) courier.abandonRequest();
+    this.parts.link.reconnect();
+  }
+
   /** Rounds that the socket is not on hear nothing of their own, so they are fetched now and then. */
   refreshOthers(): void {
     for (const replica of openReplicas(this.parts.store.getState()))
@@ -65,12 +70,13 @@ export class Dispatcher {
       if (replica.pending.length > 0) this.courierOf(replica).nudge();
   }
 
-  /** The round on screen, or else the last one opened, or else notices only. */
+  /** The round on screen, or else the last one opened, or else notices only. Connecting accepts an invitation. */
   aimLink(): void {
     const state = this.parts.store.getState();
     const { user, tokens } = state.session;
     const isLive = (replica?: Replica): boolean =>
       replica?.confirmed != null &&
+      replica.openedAt > 0 &&
       replica.confirmed.status !== 'finished' &&
       passOf(state.session, replica.actorId)?.use !== 'adopting';
     const watched = this.watches.map(({ roundId }) => replicaIn(state, roundId)).reverse();
@@ -86,8 +92,7 @@ export class Dispatcher {
     if (roundId === null || message.type === 'ack' || message.type === 'error') return;
     const courier = this.courierOf({ actorId, roundId });
     if (message.type === 'hello' || message.type === 'pong') {
-      if (message.revision !== courier.inbox.revision) courier.markStale();
-      if (message.type === 'hello' && this.isWatched(roundId)) courier.arrive();
+      if (message.revision !== null) courier.hear(message.revision);
     } else if ('changeId' in message) {
       courier.inbox.takeEvent(message);
       courier.nudge();
@@ -115,7 +120,7 @@ export class Dispatcher {
     const actorId = actorIn(sessions.current, roundId);
     if (actorId === undefined) return;
     const id = { actorId, roundId };
-    replicas.put({ ...replicas.get(id), openedAt: ports.clock.now() });
+    replicas.put({ ...replicas.get(id), absence: null, openedAt: ports.clock.now() });
     replicas.trim((replica) => this.isWatched(replica.roundId));
     if (!link.carries(id)) this.courierOf(id).markStale();
     this.courierOf(id).arrive();

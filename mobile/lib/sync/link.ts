@@ -116,6 +116,8 @@ export class Link {
   private receive(target: Target, message: ServerMessage, connectedAt: number): void {
     switch (message.type) {
       case 'hello':
+        // The server says it again to announce a revision whose events it lacks.
+        if (this.live) break;
         this.live = true;
         this.serverClock.learn(connectedAt, message.now);
         this.ping();

@@ -22,6 +22,7 @@ export class Replicas {
   put(replica: Replica): void {
     const before = this.get(replica);
     if (replica === before) return;
+    if (replica.pending.length > before.pending.length) this.disk.retryFailed();
     this.save(before, replica);
     this.store.dispatch(replicaChanged(replica));
   }

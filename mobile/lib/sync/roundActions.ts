@@ -7,7 +7,7 @@ import type { Outcome, PlayerEdit, RoundSetup } from '@carryover/core/round/chan
 import { slotOf } from '@carryover/core/round/holes';
 import type { Round } from '@carryover/core/round/round';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { ApiError, isRefusal } from '../api/errors';
+import { isRefusal, refusal } from '../api/errors';
 import { actorIn, passFor } from '../session/session';
 import { ownReplicas, replicaIn, shownReplicas } from '../store/selectors';
 import type { Dispatcher } from './dispatcher';
@@ -120,11 +120,10 @@ export class RoundActions {
     const courier = this.dispatcher.courierOf(id);
     await courier.catchUp();
     const { confirmed } = this.parts.replicas.get(id);
-    if (confirmed === null) throw new ApiError('refused', null, PROBLEMS.roundNotFound);
+    if (confirmed === null) throw refusal(PROBLEMS.roundNotFound);
     if (confirmed.status === 'finished') return confirmed;
     const seen = whatDecidesTheMoney(onScreen);
-    if (replaceEqualDeep(seen, whatDecidesTheMoney(confirmed)) !== seen)
-      throw new ApiError('refused', null, PROBLEMS.roundMoved);
+    if (replaceEqualDeep(seen, whatDecidesTheMoney(confirmed)) !== seen) throw refusal(PROBLEMS.roundMoved);
     try {
       const { round } = await this.parts.sessions.request<FinishReply>(
         'POST',
@@ -167,7 +166,7 @@ export class RoundActions {
 
   private ownId(roundId: string): ReplicaId {
     const id = this.replicaId(roundId);
-    if (!id) throw new ApiError('refused', null, PROBLEMS.sessionRejected);
+    if (!id) throw refusal(PROBLEMS.sessionRejected);
     return id;
   }
 }

@@ -1,0 +1,104 @@
+// A real server, simulated time, and phones that share one round.
+import { randomUUID } from 'node:crypto';
+import type { Game } from '@carryover/core/round/card';
+import type { RoundSetup } from '@carryover/core/round/changes';
+import { defaultPars, defaultStrokeIndexes } from '@carryover/core/round/course';
+import { afterAll, afterEach, beforeAll } from 'vitest';
+import { bodyOf, type Golfer } from '../../../backend/test/client';
+import { startTestServer, type TestServer } from '../../../backend/test/server';
+import { seats } from '../../../core/test/table';
+import { Dice } from './dice';
+import { Phone, type Storage } from './phone';
+import { Timeline } from './timeline';
+
+export const DAY = 24 * 60 * 60_000;
+
+export class World {
+  server!: TestServer;
+  readonly timeline = new Timeline();
+  dice = new Dice(randomUUID());
+  roundId = '';
+  phones: Phone[] = [];
+
+  pass(ms = 2000) {
+    return this.timeline.pass(ms);
+  }
+
+  wait<Value>(promise: Promise<Value>) {
+    return this.timeline.wait(promise);
+  }
+
+  /** A phone with the app running. Given storage, it is one more tab of that browser. */
+  phone(storage?: Storage) {
+    this.phones.push(new Phone(this, storage));
+    return this.phones.at(-1)!.launch();
+  }
+
+  async phoneOf(golfer: Golfer) {
+    const phone = await this.phone();
+    await this.wait(phone.signIn(golfer));
+    return phone;
+  }
+
+  /** `'AB CD'` is two foursomes of two. The phone's user is A, and the rest are open seats. */
+  startRound(phone: Phone, groups = 'ABCD', games: Game[] = []) {
+    const userId = phone.state.session.user!.id;
+    const setup: RoundSetup = {
+      courseName: 'Old Mill',
+      holes: 18,
+      firstHole: 1,
+      par: defaultPars(18),
+      strokeIndex: defaultStrokeIndexes(18),
+      players: seats(groups).map((seat) => (seat.userId ? { ...seat, userId, kind: 'account' } : seat)),
+      games,
+    };
+    this.roundId = phone.client.rounds.createRound(setup).roundId;
+    phone.submit({ type: 'round.start' });
+    return phone.open();
+  }
+
+  /** Takes the seat, as a guest unless the phone is signed in, and opens the round. */
+  async join(phone: Phone, playerId: string) {
+    const { user, tokens } = phone.state.session;
+    const request = { code: (await this.serverRound()).joinCode, playerId };
+    const reply = bodyOf(
+      await this.server.as(user ? tokens[user.id] : undefined).post('/rounds/join', request),
+    );
+    await this.wait(phone.client.rounds.acceptJoin(reply));
+    phone.open();
+    return phone;
+  }
+
+  /** As it would come over the wire. */
+  async serverRound() {
+    const round = await this.server.services.rounds.read(this.roundId);
+    return JSON.parse(JSON.stringify(round)) as NonNullable<typeof round>;
+  }
+
+  /** Ana organizes a live round on her phone, and Ben has joined it in seat B as a guest. */
+  async twoPhones(groups?: string, games?: Game[]) {
+    const organizer = await this.server.signUp('Ana');
+    const ana = await this.phoneOf(organizer);
+    this.startRound(ana, groups, games);
+    await this.pass();
+    const ben = await this.join(await this.phone(), 'B');
+    await this.pass();
+    return { ana, ben, organizer };
+  }
+
+  reset() {
+    for (const phone of this.phones.splice(0)) phone.kill();
+    this.timeline.clear();
+  }
+}
+
+/** One server for the test file, and no phones at the start of each test. */
+export function setUpWorld() {
+  const world = new World();
+  beforeAll(async () => {
+    world.server = await startTestServer({ now: () => world.timeline.now });
+  });
+  afterEach(() => world.reset());
+  afterAll(() => world.server.close());
+  return world;
+}

@@ -52,10 +52,10 @@ test('head to head comes from the bets, not from the payments', async () => {
 
 test('nines and unfinished cards stay out of the 18-hole trend, but their holes are counted', async () => {
   const ana = await server.signUp('Ana');
-  await playRound(ana, [ana], { Ana: card(18, 5) });
-  await playRound(ana, [ana], { Ana: [2, 3, 7] });
-  await playRound(ana, [ana], { Ana: [...card(5, 5), ...card(4, 4)] }, nine);
-  await playRound(ana, [ana], { Ana: [3, ...card(17, 4)] });
+  await playRound(ana, [ana, 'Cy'], { Ana: card(18, 5) });
+  await playRound(ana, [ana, 'Cy'], { Ana: [2, 3, 7] });
+  await playRound(ana, [ana, 'Cy'], { Ana: [...card(5, 5), ...card(4, 4)] }, nine);
+  await playRound(ana, [ana, 'Cy'], { Ana: [3, ...card(17, 4)] });
   const { trends, scores } = await statsOf(ana);
   expect(trends).toMatchObject([
     { holes: 18, rounds: 2, averageToPar: 8.5, points: [{ toPar: 18 }, { toPar: -1 }] },

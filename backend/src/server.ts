@@ -1,4 +1,5 @@
 // The package's one command. With no arguments it serves.
+import { backup, restore } from './cli/backup';
 import { releaseNumberCommand } from './cli/releaseNumber';
 import { serve } from './cli/serve';
 import { isOutage } from './db/database';
@@ -17,6 +18,8 @@ const COMMANDS: Record<string, Command> = {
     summary: 'Free a number that the wrong person registered',
     run: releaseNumberCommand,
   },
+  backup: { operands: ['FILE'], summary: 'Write the database to a file', run: backup },
+  restore: { operands: ['FILE'], summary: 'Fill a new database from a backup', run: restore },
 };
 
 const usage = (): string =>

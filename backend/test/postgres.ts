@@ -10,6 +10,9 @@ import { freePort } from './ports';
 
 const DEBIAN = '/usr/lib/postgresql';
 
+/** When set, tests run on this cluster, and those that need PostgreSQL run too. */
+export const clusterUrl = process.env.TEST_DATABASE_URL || undefined;
+
 /** Undefined where PostgreSQL is not installed. */
 export const postgresBin = [
   ...(existsSync(DEBIAN) ? readdirSync(DEBIAN).map((version) => join(DEBIAN, version, 'bin')) : []),
@@ -48,15 +51,15 @@ export async function startCluster() {
   };
 }
 
-/** An empty database on the cluster at `clusterUrl`. */
-export async function createDatabase(clusterUrl: string) {
+/** An empty database on the cluster at this address. */
+export async function createDatabase(address: string) {
   const name = `carryover_${randomUUID().replaceAll('-', '')}`;
   const run = async (statement: string) => {
-    const client = new pg.Client(clusterUrl);
+    const client = new pg.Client(address);
     await client.connect();
     await client.query(statement).finally(() => client.end());
   };
   await run(`create database ${name}`);
-  const url = Object.assign(new URL(clusterUrl), { pathname: name }).href;
+  const url = Object.assign(new URL(address), { pathname: name }).href;
   return { url, drop: () => run(`drop database ${name} with (force)`) };
 }

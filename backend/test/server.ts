@@ -2,12 +2,13 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { onTestFinished } from 'vitest';
 import type { Environment } from '../src/config';
 import { openInMemory } from '../src/db/embedded';
 import { createLog } from '../src/log';
 import { startServer } from '../src/start';
 import { clientFor, signUp } from './client';
-import { createDatabase } from './postgres';
+import { clusterUrl, createDatabase } from './postgres';
 
 interface Options {
   /** Settings, as in the environment. */
@@ -16,8 +17,7 @@ interface Options {
 }
 
 export async function startTestServer({ env = {}, now }: Options = {}) {
-  const { TEST_DATABASE_URL } = process.env;
-  const own = TEST_DATABASE_URL && !env.DATABASE_URL ? await createDatabase(TEST_DATABASE_URL) : undefined;
+  const own = clusterUrl && !('DATABASE_URL' in env) ? await createDatabase(clusterUrl) : undefined;
   const dataDir = mkdtempSync(join(tmpdir(), 'carryover-'));
   const settings = { PORT: '0', HOST: '127.0.0.1', DATA_DIR: dataDir, DATABASE_URL: own?.url, ...env };
   const logLines: string[] = [];
@@ -47,3 +47,10 @@ export async function startTestServer({ env = {}, now }: Options = {}) {
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** The setting for a database that lasts for this test: on TEST_DATABASE_URL's cluster, or else embedded. */
+export async function newDatabase() {
+  const database = clusterUrl ? await createDatabase(clusterUrl) : undefined;
+  if (database) onTestFinished(database.drop);
+  return { DATABASE_URL: database?.url };
+}

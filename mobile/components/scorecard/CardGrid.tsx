@@ -34,11 +34,11 @@ const Cell = memo(function Cell(props: CellProps): ReactElement {
   const label = `${name}, hole ${hole}: ${strokes ?? 'no score'}${net === null ? '' : `, net ${net}`}`;
   const content = (
     <>
-      <ScoreMark small testID={`cell-${playerId}-${hole}`} strokes={strokes} par={par} />
+      <ScoreMark size="cell" testID={`cell-${playerId}-${hole}`} strokes={strokes} par={par} />
       {dots > 0 && (
         <View style={styles.corner}>
           <Text tone="accent" maxFontSizeMultiplier={1} style={styles.dots}>
-            {'●'.repeat(dots)}
+            {Array(dots).fill('●').join('\n')}
           </Text>
           <Text variant="detail" maxFontSizeMultiplier={1.2} style={styles.net}>
             {net}
@@ -234,6 +234,6 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'flex-end',
     justifyContent: 'space-between',
   },
-  dots: { fontSize: 7, lineHeight: 9 },
+  dots: { width: 8, fontSize: 11, lineHeight: 8 },
   net: { fontSize: 11, lineHeight: 13 },
 }));

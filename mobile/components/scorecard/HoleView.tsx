@@ -1,19 +1,21 @@
 // The upper part of the Scorecard: the hole, what is riding on it, and the players.
 import type { Voice } from '@carryover/core/games/voice';
-import { ridingOn } from '@carryover/core/money/holeWords';
 import { seatsIn } from '@carryover/core/round/access';
-import { indexOf, isComplete, parOf, positionOf } from '@carryover/core/round/holes';
+import { indexOf, parOf, positionOf } from '@carryover/core/round/holes';
 import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { playersOn } from '@/lib/scoring/cursor';
-import { alertWords, resultWords } from '@/lib/scoring/notice';
+import { gamesIn } from '@/lib/scoring/news';
+import { alertWords } from '@/lib/scoring/notice';
 import { playerLine } from '@/lib/scoring/playerLines';
+import { rowsWanted, tagsAt } from '@/lib/scoring/ridingTags';
 import type { Scorekeeper, Scoring } from '@/lib/scoring/scorekeeper';
 import { space } from '@/lib/theme';
 import { CardChooser } from './CardChooser';
 import { useIsRoomy } from './dockSize';
 import { Flourish } from './Flourish';
 import { HoleBar } from './HoleBar';
+import { NineSoFar } from './NineSoFar';
 import { openEnding } from './OnwardPanel';
 import { PlayerRow } from './PlayerRow';
 import { RidingLine } from './RidingLine';
@@ -26,14 +28,6 @@ export interface PartProps {
   voice: Voice;
   editable: boolean;
   onOpenHole: (hole: number) => void;
-}
-
-function betWords({ round, cursor }: Scoring, voice: Voice): string {
-  const { foursome, hole } = cursor;
-  const result = isComplete(round, seatsIn(round, foursome), hole) && resultWords(round, cursor, voice);
-  if (result) return `Hole ${hole}: ${result}`;
-  const lines = ridingOn(round, foursome, hole, voice.viewerId);
-  return lines.map(({ text }) => text).join(' · ') || 'Nothing riding on this hole';
 }
 
 export function HoleView({ keeper, scoring, voice, editable, onOpenHole }: PartProps): ReactElement {
@@ -74,9 +68,9 @@ export function HoleView({ keeper, scoring, voice, editable, onOpenHole }: PartP
         <View>
           <RidingLine
             hole={hole}
-            text={betWords(scoring, voice)}
+            tags={tagsAt(round, cursor, voice)}
             alert={alert && alertWords(round, alert, voice)}
-            lines={isRoomy || seats.length < 4 ? 3 : 2}
+            rows={Math.max(2, Math.min(rowsWanted(gamesIn(round, foursome)), isRoomy ? 4 : 2))}
             onOpen={onOpenHole}
           />
           {/* An alert has the same place, and matters more. */}
@@ -92,6 +86,7 @@ export function HoleView({ keeper, scoring, voice, editable, onOpenHole }: PartP
               selected={editable && seat.playerId === cursor.playerId}
             />
           ))}
+          {seats.length < (isRoomy ? 4 : 3) && <NineSoFar round={round} place={cursor} voice={voice} />}
         </View>
       </Swipeable>
       {choosingCard && <CardChooser round={round} keeper={keeper} onClose={() => setChoosingCard(false)} />}

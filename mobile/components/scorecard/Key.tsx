@@ -63,5 +63,5 @@ const useStyles = themedStyles((colors) => ({
   solid: { borderColor: colors.accent, backgroundColor: colors.accent },
   figure: { fontSize: 25, lineHeight: 27 },
   word: { fontSize: 14, lineHeight: 19 },
-  hint: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+  hint: { maxWidth: '96%', fontSize: 11, lineHeight: 14, fontWeight: '600' },
 }));

@@ -44,7 +44,7 @@ interface PlayerRowProps extends PlayerLine {
 }
 
 export const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactElement {
-  const { keeper, playerId, name, isIn, strokes, par, dots, detail, partners, selected } = props;
+  const { keeper, playerId, name, isIn, strokes, par, dots, detail, partners, partnersByGame, selected } = props;
   const styles = useStyles();
   const editable = props.editable && isIn;
   const spoken = [
@@ -52,7 +52,7 @@ export const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactEl
     isIn && (strokes === null ? 'no score' : `${strokes}, ${scoreName(strokes, par)}`),
     dots > 0 && `gets ${countOf(dots, 'stroke')}`,
     detail,
-    partners,
+    partners || partnersByGame,
   ];
   const label = spoken.filter(Boolean).join(', ');
   const stepper = { keeper, playerId, name };
@@ -71,18 +71,29 @@ export const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactEl
         />
       )}
       <View aria-hidden={editable} style={styles.words}>
-        <Text variant="row" tone={isIn ? 'text' : 'faint'} numberOfLines={1} style={styles.name}>
-          {name}
+        <View style={styles.title}>
+          <Text variant="row" tone={isIn ? 'text' : 'faint'} numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
           {dots > 0 && (
-            <Text testID={`dots-${playerId}`} variant="detail" tone="accent">
-              {` ${'●'.repeat(dots)}`}
+            <Text testID={`dots-${playerId}`} variant="detail" tone="accent" style={styles.dots}>
+              {'●'.repeat(dots)}
             </Text>
           )}
-          {partners !== '' && <Text variant="detail" style={styles.partners}>{`  ${partners}`}</Text>}
-        </Text>
-        <Text variant="detail" numberOfLines={1}>
+          {partners !== '' && (
+            <Text variant="detail" numberOfLines={1} style={styles.partners}>
+              {partners}
+            </Text>
+          )}
+        </View>
+        <Text variant="detail" numberOfLines={1} style={partnersByGame !== '' && styles.small}>
           {detail}
         </Text>
+        {partnersByGame !== '' && (
+          <Text variant="detail" numberOfLines={1} style={styles.small}>
+            {partnersByGame}
+          </Text>
+        )}
       </View>
       {editable && <Stepper {...stepper} by={-1} disabled={strokes === 1} />}
       {isIn && (
@@ -112,8 +123,11 @@ const useStyles = themedStyles((colors) => ({
   absent: { backgroundColor: colors.page, borderStyle: 'dashed' },
   selected: { borderColor: colors.accent, backgroundColor: colors.tint },
   words: { flex: 1, pointerEvents: 'none' },
-  name: { fontSize: 16 },
-  partners: { fontSize: 12, fontWeight: '400' },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  name: { flexShrink: 1, fontSize: 16, lineHeight: 18 },
+  dots: { flexShrink: 0 },
+  partners: { flexShrink: 0, maxWidth: '55%', fontSize: 12 },
+  small: { fontSize: 12, lineHeight: 14 },
   score: { paddingHorizontal: space.xs, pointerEvents: 'none' },
   stepper: { width: TAP_SIZE, alignSelf: 'stretch', alignItems: 'center' },
   stepperFace: {

@@ -1,6 +1,6 @@
 // A score as it is marked on paper: a circle under par, a square over, and two of them for two or more.
 import type { Strokes } from '@carryover/core/round/card';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { radius, themedStyles } from '@/lib/theme';
@@ -8,36 +8,39 @@ import { radius, themedStyles } from '@/lib/theme';
 interface ScoreMarkProps {
   strokes: Strokes;
   par: number;
-  small?: boolean;
+  size?: 'row' | 'cell' | 'tiny';
   testID?: string;
 }
 
-export function ScoreMark({ strokes, par, small, testID }: ScoreMarkProps): ReactElement {
+export const ScoreMark = memo(function ScoreMark({ strokes, par, size = 'row', testID }: ScoreMarkProps): ReactElement {
   const styles = useStyles();
   const toPar = strokes === null ? 0 : strokes - par;
   const shape = toPar !== 0 && (toPar < 0 ? styles.circle : styles.square);
   return (
-    <View style={[styles.mark, small && styles.smallMark, shape]}>
+    <View style={[styles.mark, styles[size], shape]}>
       {Math.abs(toPar) > 1 && <View style={[styles.inner, shape]} />}
       <Text
         testID={testID}
         variant="figure"
         tone={strokes === null ? 'faint' : 'text'}
         maxFontSizeMultiplier={1.15}
-        style={small ? styles.smallFigure : styles.figure}
+        style={styles[`${size}Figure`]}
       >
         {strokes ?? '—'}
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
-  mark: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  smallMark: { width: 32, height: 32 },
+  mark: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  row: { width: 40, height: 40 },
+  cell: { width: 32, height: 32 },
+  tiny: { width: 24, height: 24 },
   inner: { position: 'absolute', top: 2, right: 2, bottom: 2, left: 2 },
   circle: { borderWidth: 1, borderRadius: radius.pill, borderColor: colors.win },
   square: { borderWidth: 1, borderRadius: 2, borderColor: colors.secondary },
-  figure: { fontSize: 26 },
-  smallFigure: { fontSize: 19 },
+  rowFigure: { fontSize: 26 },
+  cellFigure: { fontSize: 19 },
+  tinyFigure: { fontSize: 14 },
 }));

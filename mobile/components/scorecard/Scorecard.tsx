@@ -1,6 +1,7 @@
 // The Scorecard. The keypad is pinned to the foot of the screen, and the rest scrolls only if it must.
+import { seatsIn } from '@carryover/core/round/access';
 import { router, useIsFocused } from 'expo-router';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MoneyStrip } from '@/components/money/MoneyStrip';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -19,18 +20,31 @@ import { ThemeSwitch } from './ThemeSwitch';
 
 /** In a window shorter than this a pinned keypad would leave no room for the players. */
 const PINNED_FROM = 460;
+const FITS_FROM = 640;
 
 function Board({ keeper }: { keeper: Scorekeeper }): ReactElement {
   const scoring = useSignal(keeper.state);
   const { round, cursor } = scoring;
   const [openHole, setOpenHole] = useState<number | null>(null);
-  const isPinned = useWindowDimensions().height >= PINNED_FROM;
+  const { height, fontScale } = useWindowDimensions();
+  const isPinned = height >= PINNED_FROM;
+
+  // Where the players may not all fit, the selected one is kept in view.
+  const scroller = useRef<ScrollView>(null);
+  const mayOverflow = isPinned && (height < FITS_FROM || fontScale > 1);
+  const isLowerRow = seatsIn(round, cursor.foursome).findIndex(({ playerId }) => playerId === cursor.playerId) >= 2;
+  useEffect(() => {
+    if (!mayOverflow) return;
+    if (isLowerRow) scroller.current?.scrollToEnd();
+    else scroller.current?.scrollTo({ y: 0 });
+  }, [mayOverflow, isLowerRow]);
+
   const voice = voiceOf(round, keeper.actorId);
   const editable = mayScore(round, keeper.actorId, cursor.foursome);
   const parts = { keeper, scoring, voice, editable, onOpenHole: setOpenHole };
   return (
     <>
-      <ScrollView testID="scorecard-scroll" alwaysBounceVertical={false} contentContainerStyle={styles.grow}>
+      <ScrollView ref={scroller} testID="scorecard-scroll" alwaysBounceVertical={false} contentContainerStyle={styles.grow}>
         <View style={styles.upper}>
           <MoneyStrip foursome={cursor.foursome} />
           <HoleView {...parts} />

@@ -42,7 +42,7 @@ const gameById = (round: Round, gameId: string): Game | undefined =>
   round.games.find(({ id }) => id === gameId);
 
 /** "halved, skin carries" */
-export const resultWords = (round: Round, { foursome, hole }: Place, voice: Voice): string =>
+const resultWords = (round: Round, { foursome, hole }: Place, voice: Voice): string =>
   holeResults(round, foursome, hole, voice.viewerId)
     .map(({ text }) => text)
     .join(', ');

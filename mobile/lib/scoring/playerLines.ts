@@ -17,11 +17,17 @@ export interface PlayerLine {
   dots: number;
   /** "+7 thru 7 · net 4" */
   detail: string;
-  /** "with Cy" or, where games differ, "Nassau: Dee · Sixes: Cy" */
+  /** "with Cy" */
   partners: string;
+  /** In its place where games differ: "Nassau: Dee · Sixes: Cy" */
+  partnersByGame: string;
 }
 
-function partnersOf(card: Card, playerId: string, hole: number, voice: Voice): string {
+type Partners = Pick<PlayerLine, 'partners' | 'partnersByGame'>;
+
+const NO_PARTNERS: Partners = { partners: '', partnersByGame: '' };
+
+function partnersOf(card: Card, playerId: string, hole: number, voice: Voice): Partners {
   const teams = card.games
     .filter(({ playerIds }) => playerIds.length > 2 && playerIds.length <= 4 && playerIds.includes(playerId))
     .flatMap((game) => {
@@ -32,8 +38,10 @@ function partnersOf(card: Card, playerId: string, hole: number, voice: Voice): s
   const distinct = teams.filter(
     ({ mates }, index) => teams.findIndex((team) => team.mates === mates) === index,
   );
-  if (distinct.length === 1) return distinct[0].mates ? `with ${distinct[0].mates}` : 'no partner';
-  return distinct.map(({ game, mates }) => `${game}: ${mates || 'alone'}`).join(' · ');
+  if (distinct.length === 1)
+ return { ...NO_PARTNERS, partners: distinct[0].mates ? `with ${distinct[0].mates}` : 'no partner' };
+  const partnersByGame = distinct.map(({ game, mates }) => `${game}: ${mates || 'alone'}`).join(' · ');
+  return { ...NO_PARTNERS, partnersByGame };
 }
 
 function absence(card: Card, { fromHole, leftAfter }: Player, hole: number): string {
@@ -61,6 +69,6 @@ export function playerLine(card: Card, player: Player, hole: number, voice: Voic
     par: parOf(card, hole),
     dots,
     detail: details.filter(Boolean).join(' · '),
-    partners: isIn ? partnersOf(card, playerId, hole, voice) : '',
+    ...(isIn ? partnersOf(card, playerId, hole, voice) : NO_PARTNERS),
   };
 }

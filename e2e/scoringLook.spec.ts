@@ -6,7 +6,6 @@ import { expect, expectAccessible, screenshots, test } from './support/test';
 
 const STATUS_BAR = 20;
 
-
 const overflowOf = (page: Page, testId: string) =>
   page.getByTestId(testId).evaluate((box) => ({
     down: box.scrollHeight - box.clientHeight,

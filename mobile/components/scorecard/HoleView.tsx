@@ -65,7 +65,7 @@ export function HoleView({ keeper, scoring, voice, editable, onOpenHole }: PartP
           onChooseCard={chooseCard}
           onFinish={finish}
         />
-        <View>
+        <View style={isRoomy && styles.riding}>
           <RidingLine
             hole={hole}
             tags={tagsAt(round, cursor, voice)}
@@ -98,4 +98,5 @@ const styles = StyleSheet.create({
   hole: { flexGrow: 1, userSelect: 'none' },
   players: { flexGrow: 1, gap: space.xs },
   spaced: { gap: space.row },
+  riding: { marginVertical: space.xs },
 });

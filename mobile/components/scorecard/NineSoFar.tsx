@@ -24,7 +24,11 @@ export function NineSoFar({ round, place, voice }: NineSoFarProps): ReactElement
   const [{ name, holes }] = ninesOf(round).filter((nine) => nine.holes.includes(place.hole));
   const small = { variant: 'detail', maxFontSizeMultiplier: 1.1, numberOfLines: 1 } as const;
   return (
-    <Tap label="This nine so far. Open the full card" onPress={() => router.push(`/round/${round.id}/card`)} style={styles.nine}>
+    <Tap
+      label="This nine so far. Open the full card"
+      onPress={() => router.push(`/round/${round.id}/card`)}
+      style={styles.nine}
+    >
       <View style={styles.row}>
         <View style={styles.name} />
         {holes.map((hole) => (
@@ -44,7 +48,11 @@ export function NineSoFar({ round, place, voice }: NineSoFarProps): ReactElement
           {holes.map((hole) => (
             <View key={hole} style={styles.cell}>
               {isInOn(round, seat, hole) && (
-                <ScoreMark size="tiny" strokes={strokesOn(round, seat.playerId, hole)} par={parOf(round, hole)} />
+                <ScoreMark
+                  size="tiny"
+                  strokes={strokesOn(round, seat.playerId, hole)}
+                  par={parOf(round, hole)}
+                />
               )}
             </View>
           ))}

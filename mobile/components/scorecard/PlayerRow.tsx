@@ -44,7 +44,8 @@ interface PlayerRowProps extends PlayerLine {
 }
 
 export const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactElement {
-  const { keeper, playerId, name, isIn, strokes, par, dots, detail, partners, partnersByGame, selected } = props;
+  const { keeper, playerId, name, isIn, strokes, par, dots, detail, partners, partnersByGame, selected } =
+    props;
   const styles = useStyles();
   const editable = props.editable && isIn;
   const spoken = [

@@ -54,7 +54,12 @@ function PlainRidingLine({ hole, tags, alert, rows, onOpen }: RidingLineProps): 
     >
       <View aria-live="assertive" style={[styles.row, alert === null && styles.silent]}>
         {alert !== null && (
-          <Text testID="alert" variant="detail" tone="onAccent" style={[styles.tag, styles.long, styles.alert]}>
+          <Text
+            testID="alert"
+            variant="detail"
+            tone="onAccent"
+            style={[styles.tag, styles.long, styles.alert]}
+          >
             {alert}
           </Text>
         )}

@@ -12,7 +12,12 @@ interface ScoreMarkProps {
   testID?: string;
 }
 
-export const ScoreMark = memo(function ScoreMark({ strokes, par, size = 'row', testID }: ScoreMarkProps): ReactElement {
+export const ScoreMark = memo(function ScoreMark({
+  strokes,
+  par,
+  size = 'row',
+  testID,
+}: ScoreMarkProps): ReactElement {
   const styles = useStyles();
   const toPar = strokes === null ? 0 : strokes - par;
   const shape = toPar !== 0 && (toPar < 0 ? styles.circle : styles.square);

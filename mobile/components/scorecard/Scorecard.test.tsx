@@ -47,7 +47,12 @@ async function openScorecard() {
     firstHole: 1,
     par: defaultPars(18),
     strokeIndex: defaultStrokeIndexes(18),
-    players: IDS.map((name, seat) => ({ playerId: name, name, handicap: 0, foursome: 1 + Math.floor(seat / 4) })),
+    players: IDS.map((name, seat) => ({
+      playerId: name,
+      name,
+      handicap: 0,
+      foursome: 1 + Math.floor(seat / 4),
+    })),
     games: [
       { id: 'field', type: 'skins', stake: 100, playerIds: IDS, net: false, options: {} },
       { id: 'own', type: 'skins', stake: 500, playerIds: IDS.slice(0, 4), net: false, options: {} },
@@ -100,7 +105,9 @@ it('scores a hole in four taps that the thumb feels and a screen reader hears', 
   expect(screen.getByTestId('net-Ana')).toHaveTextContent('+$15');
   expect(Haptics.selectionAsync).toHaveBeenCalledTimes(3);
   expect(Haptics.notificationAsync).toHaveBeenCalledWith('success');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expect.stringMatching(/^Hole 1: /));
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^Hole 1: /),
+  );
 });
 
 it('redraws only the two rows and the line that a score changes', async () => {

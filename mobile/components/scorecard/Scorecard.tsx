@@ -32,7 +32,8 @@ function Board({ keeper }: { keeper: Scorekeeper }): ReactElement {
   // Where the players may not all fit, the selected one is kept in view.
   const scroller = useRef<ScrollView>(null);
   const mayOverflow = isPinned && (height < FITS_FROM || fontScale > 1);
-  const isLowerRow = seatsIn(round, cursor.foursome).findIndex(({ playerId }) => playerId === cursor.playerId) >= 2;
+  const isLowerRow =
+    seatsIn(round, cursor.foursome).findIndex(({ playerId }) => playerId === cursor.playerId) >= 2;
   useEffect(() => {
     if (!mayOverflow) return;
     if (isLowerRow) scroller.current?.scrollToEnd();
@@ -44,7 +45,12 @@ function Board({ keeper }: { keeper: Scorekeeper }): ReactElement {
   const parts = { keeper, scoring, voice, editable, onOpenHole: setOpenHole };
   return (
     <>
-      <ScrollView ref={scroller} testID="scorecard-scroll" alwaysBounceVertical={false} contentContainerStyle={styles.grow}>
+      <ScrollView
+        ref={scroller}
+        testID="scorecard-scroll"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.grow}
+      >
         <View style={styles.upper}>
           <MoneyStrip foursome={cursor.foursome} />
           <HoleView {...parts} />

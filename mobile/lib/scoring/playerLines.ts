@@ -39,7 +39,7 @@ function partnersOf(card: Card, playerId: string, hole: number, voice: Voice): P
     ({ mates }, index) => teams.findIndex((team) => team.mates === mates) === index,
   );
   if (distinct.length === 1)
- return { ...NO_PARTNERS, partners: distinct[0].mates ? `with ${distinct[0].mates}` : 'no partner' };
+    return { ...NO_PARTNERS, partners: distinct[0].mates ? `with ${distinct[0].mates}` : 'no partner' };
   const partnersByGame = distinct.map(({ game, mates }) => `${game}: ${mates || 'alone'}`).join(' · ');
   return { ...NO_PARTNERS, partnersByGame };
 }

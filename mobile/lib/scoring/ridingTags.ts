@@ -69,11 +69,17 @@ export function packTags(tags: readonly Tag[], rowCount: number, rowLength: numb
   if (all.length <= rowCount) return all;
   const kept = new Set<Tag>();
   const byRank = [...tags].sort((a, b) => a.rank - b.rank);
-  for (const tag of byRank) if (inRows(withCount(kept.add(tag)), rowLength).length > rowCount) kept.delete(tag);
+  for (const tag of byRank)
+    if (inRows(withCount(kept.add(tag)), rowLength).length > rowCount) kept.delete(tag);
   // Where not even one fits whole, one cut short is better than none.
   return kept.size > 0 ? inRows(withCount(kept), rowLength) : [withCount(new Set([byRank[0]]))];
 }
 
 /** Depends on the games alone, so that the steppers below stay put as the words change. */
 export const rowsWanted = (games: readonly Game[]): number =>
-  Math.ceil(games.reduce((rows, { type }) => rows + (type === 'nassau' ? 1.5 : PRIZE_GAMES.includes(type) ? 0.5 : 1), 0));
+  Math.ceil(
+    games.reduce(
+      (rows, { type }) => rows + (type === 'nassau' ? 1.5 : PRIZE_GAMES.includes(type) ? 0.5 : 1),
+      0,
+    ),
+  );

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { netsOf } from '@carryover/core/money/ledger';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { game, ORGANIZER, seats, Table } from '../../../core/test/table';
 import type { Place } from './cursor';
 import { keyStakes } from './keyStakes';
@@ -319,7 +319,10 @@ describe('presses and the Cube', () => {
     ana.keys(4, 4, 4, 4);
     ana.take('You & B double to $10');
     cy.sync();
-    expect(cy.notice()).toMatchObject({ text: 'A & B double on the 2nd', detail: 'You & D to answer: $5 → $10' });
+    expect(cy.notice()).toMatchObject({
+      text: 'A & B double on the 2nd',
+      detail: 'You & D to answer: $5 → $10',
+    });
     cy.take('You & D accept (play for $10)');
     expect(table.round.cubeEvents[1]).toMatchObject({ hole: 2, action: 'accept', byPlayer: 'C' });
     expect(cy.offers()).toEqual(['You & D double to $20', 'Undo the accept on the 2nd']);
@@ -339,12 +342,11 @@ describe('a player’s row', () => {
 
   it('names the partner on every hole, for each game where they differ', () => {
     const table = new Table('ABCD', [game('sixes', 'ABCD'), game('nassau', 'AB v CD')]);
-    expect([1, 6, 7, 18].map((hole) => lineOf(table, 'B', hole)).map((line) => line.partners || line.partnersByGame)).toEqual([
-      'with you',
-      'with you',
-      'Sixes: D · Nassau: you',
-      'Sixes: C · Nassau: you',
-    ]);
+    expect(
+      [1, 6, 7, 18]
+        .map((hole) => lineOf(table, 'B', hole))
+        .map((line) => line.partners || line.partnersByGame),
+    ).toEqual(['with you', 'with you', 'Sixes: D · Nassau: you', 'Sixes: C · Nassau: you']);
   });
 
   it('shows dots and a net score only for strokes that count for money', () => {

@@ -56,6 +56,7 @@ test('the round in play is on Home with its hole and money, also with no signal'
   await expect(active).toBeVisible();
   await screenshots(page, 'home');
   await api.createRound(joe, { courseName: 'Seaview', players: [joe, ana], start: false });
+  await page.reload();
   await expect(button(page, 'Open Seaview')).toBeVisible();
   await screenshots(page, 'home-invited');
   await expectAccessible(page);

@@ -167,10 +167,10 @@ test('a card is typed in one key a hole, and indexes of 1–9 are converted unle
   await page.getByRole('radio', { name: '9 holes' }).click();
   await field(page, 'Hole 1 par').focus();
   await page.keyboard.type('443544354');
-  await field(page, 'Hole 1 index').focus();
   await page.keyboard.type('531\n972846');
   await expect(page.getByText('Indexes 1–9 became 1, 3 … 17')).toBeVisible();
   await expect(field(page, 'Hole 4 index')).toHaveValue('17');
+  await expect(field(page, 'Hole 9 index')).toHaveValue('11');
   await screenshots(page, 'setup-converted');
   await button(page, 'Keep 1–9').click();
   await toGames(page, ['Ben']);

@@ -29,6 +29,10 @@
         height: 100%;
         flex: 1;
       }
+      ::selection {
+        color: var(--page);
+        background: var(--accent);
+      }
       :focus-visible {
         outline: 2px solid var(--accent);
         outline-offset: 1px;

@@ -3,8 +3,11 @@ import { countOf } from '@carryover/core/money/countOf';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRoundList } from '@/lib/home/useRoundList';
 import { useColors } from '@/lib/theme';
+
+const BAR_HEIGHT = 56;
 
 const TABS = [
   { name: 'index', title: 'Home', icon: 'golf' },
@@ -15,15 +18,23 @@ const TABS = [
 
 export default function TabsLayout(): ReactElement {
   const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
   const invitations = useRoundList().data?.invitations.length ?? 0;
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.secondary,
-        tabBarBadgeStyle: { color: colors.onAccent, backgroundColor: colors.accent, fontWeight: '800' },
+        tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 2 },
+        tabBarBadgeStyle: {
+          fontFamily: 'System',
+          end: -9,
+          color: colors.onAccent,
+          backgroundColor: colors.accent,
+          fontWeight: '800',
+        },
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 11, fontWeight: '700' },
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 11, fontWeight: '700' },
       }}
     >
       {TABS.map(({ name, title, icon }) => (

@@ -3,12 +3,11 @@ import { GAME_TYPES, GAMES } from '@carryover/core/games/index';
 import type { Game, GameType } from '@carryover/core/round/card';
 import type { Round } from '@carryover/core/round/round';
 import { type ReactElement, useState } from 'react';
-import { Row } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Empty } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
 import { withDefaultLineup } from '@/lib/setup/lineup';
 import { newId } from '@/lib/sync/newId';
+import { GameChoice } from './GameChoice';
 import { GAME_FORMS } from './gameForms';
 import { GameRow } from './GameRow';
 import { type EditGames, GameSheet } from './GameSheet';
@@ -21,12 +20,6 @@ function newGame(type: GameType, round: Round): Game {
   const shared = { ...(everyone && { everyone }), ...(previous?.options.offLow && { offLow: true }) };
   const game = { id: newId(), type, stake: stakeCents, playerIds: [], net: previous?.net ?? false };
   return withDefaultLineup({ ...game, options: { ...options, ...shared } }, round);
-}
-
-function playerCount(type: GameType): string {
-  const { hasSides, minPlayers, maxPlayers } = GAMES[type];
-  if (hasSides) return '2 sides';
-  return `${minPlayers}${minPlayers === maxPlayers ? '' : `–${maxPlayers}`} players`;
 }
 
 interface GameSetupProps {
@@ -51,17 +44,7 @@ export function GameSetup({ round, onEdit }: GameSetupProps): ReactElement {
       {onEdit && (
         <Section label="Add a game">
           {GAME_TYPES.map((type) => (
-            <Row
-              key={type}
-              title={GAMES[type].title}
-              detail={`${GAMES[type].blurb} · ${playerCount(type)}`}
-              right={
-                <Text aria-hidden variant="heading" tone="accent">
-                  +
-                </Text>
-              }
-              onPress={() => setOpened(newGame(type, round))}
-            />
+            <GameChoice key={type} type={type} onPress={() => setOpened(newGame(type, round))} />
           ))}
         </Section>
       )}

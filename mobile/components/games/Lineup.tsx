@@ -1,8 +1,9 @@
 // Picks who is in a game and, where it has sides, who is on which.
-import { GAMES, lineupProblem } from '@carryover/core/games/index';
+import { GAMES } from '@carryover/core/games/index';
 import { foursomeNumbers } from '@carryover/core/round/access';
 import { shortNames } from '@carryover/core/round/names';
 import { playersOf } from '@carryover/core/games/index';
+import { unplayable } from '@carryover/core/round/readiness';
 import type { Seat } from '@carryover/core/round/round';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +24,7 @@ export function Lineup({ round, game, onChange }: GamePartProps): ReactElement {
   const isIn = (seat: Seat): boolean => game.playerIds.includes(seat.playerId);
   const nameOf = (seat: Seat): string => shortNames(round.players).get(seat.playerId) ?? seat.name;
   const offered = round.players.filter((seat) => spansFoursomes || seat.foursome === group || isIn(seat));
-  const problem = lineupProblem(round.players, game);
+  const problem = unplayable(round.players, game)?.message;
 
   const sidePicker = (seat: Seat): ReactElement => (
     <View key={seat.playerId} style={styles.line}>

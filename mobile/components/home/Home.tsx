@@ -45,7 +45,9 @@ export function Home(): ReactElement {
       return <Retry message={problemOf(list.error).message} busy={list.isFetching} onRetry={retry} />;
     }
     const isEmpty = open.length + invitations.length + finished.length === 0;
-    return isEmpty ? <Empty message="No rounds yet — start one or join with a code." /> : null;
+    return isEmpty ? (
+      <Empty title="The first tee awaits" message="No rounds yet — start one or join with a code." />
+    ) : null;
   }
 
   return (

@@ -1,12 +1,14 @@
 // The screen that corrects the course of a round that already exists.
 import type { Problem } from '@carryover/core/protocol/problem';
 import type { Course } from '@carryover/core/round/card';
+import { Stack } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { type Back, goBack } from '@/components/ui/Header';
 import { mayDiscard } from '@/components/ui/mayDiscard';
 import { Screen } from '@/components/ui/Screen';
 import { ErrorText } from '@/components/ui/States';
+import { useSystemBack } from '@/components/ui/useSystemBack';
 import { gridFrom, parseCourse } from '@/lib/setup/courseText';
 import { type CourseChange, CourseFields } from './CourseFields';
 
@@ -39,6 +41,7 @@ export function CourseForm({ course, back, onSave }: CourseFormProps): ReactElem
     if (await mayDiscard(typed !== undefined)) goBack(back?.href);
   }
 
+  useSystemBack(leave);
   return (
     <Screen
       title="Course"
@@ -50,6 +53,7 @@ export function CourseForm({ course, back, onSave }: CourseFormProps): ReactElem
         </>
       }
     >
+      <Stack.Screen options={{ gestureEnabled: typed === undefined }} />
       <CourseFields
         text={text}
         problem={problem}

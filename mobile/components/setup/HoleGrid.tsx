@@ -2,8 +2,8 @@
 import type { Problem } from '@carryover/core/protocol/problem';
 import { parsePar, parseStrokeIndex } from '@carryover/core/round/fields';
 import { holeNumbers } from '@carryover/core/round/holes';
-import { type ReactElement, useEffect, useRef } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
@@ -40,13 +40,54 @@ interface HoleGridProps {
 
 export function HoleGrid({ text, problem, onChange }: HoleGridProps): ReactElement {
   const inputs = useRef(new Map<string, TextInput | null>());
+  // The cell with the cursor shows only what is typed into it, so the first key replaces its value.
+  const [cursor, setCursor] = useState<{ cell: string; was: string; typed: string } | null>(null);
   useEffect(() => inputs.current.get(problem?.field ?? '')?.focus(), [problem]);
   const holes = holeNumbers(text);
   const split = Math.ceil(holes.length / 2);
-  const focusAfter = (column: Column, slot: number): void =>
-    inputs.current.get(`${column}.${slot + 1}`)?.focus();
 
-  const holeLine = (hole: number): ReactElement => {
+  function moveOn(column: Column, slot: number): void {
+    const next =
+      inputs.current.get(`${column}.${slot + 1}`) ??
+      (column === 'par' && inputs.current.get('strokeIndex.0'));
+    if (next) next.focus();
+    else Keyboard.dismiss();
+  }
+
+  function cellField(
+    { column, title, digits, isWhole }: (typeof COLUMNS)[number],
+    slot: number,
+  ): ReactElement {
+    const cell = `${column}.${slot}`;
+    const value = cellsOf(text, column)[slot];
+    const editing = cursor?.cell === cell ? cursor : null;
+    const was = editing?.was ?? value;
+    return (
+      <Field
+        key={column}
+        ref={(input) => void inputs.current.set(cell, input)}
+        label={`Hole ${holes[slot]} ${title.toLowerCase()}`}
+        hideLabel
+        invalid={problem?.field === cell}
+        value={editing?.typed ?? value}
+        placeholder={was}
+        inputMode="numeric"
+        onFocus={() => setCursor({ cell, was: value, typed: '' })}
+        onBlur={() => setCursor((current) => (current?.cell === cell ? null : current))}
+        onNext={() => moveOn(column, slot)}
+        onChangeText={(keys) => {
+          const typed = keys.trim().slice(-digits);
+          setCursor({ cell, was, typed });
+          onChange(withCell(text, column, slot, typed || was));
+          if (isWhole(typed)) moveOn(column, slot);
+        }}
+        containerStyle={styles.cell}
+        style={styles.input}
+      />
+    );
+  }
+
+  function holeLine(hole: number): ReactElement {
     const slot = holes.indexOf(hole);
     return (
       <View key={hole} style={styles.lines}>
@@ -54,37 +95,12 @@ export function HoleGrid({ text, problem, onChange }: HoleGridProps): ReactEleme
           <Text aria-hidden variant="row" tone="secondary" center style={styles.hole}>
             {hole}
           </Text>
-          {COLUMNS.map(({ column, title, digits, isWhole }) => (
-            <Field
-              key={column}
-              ref={(input) => void inputs.current.set(`${column}.${slot}`, input)}
-              label={`Hole ${hole} ${title.toLowerCase()}`}
-              hideLabel
-              invalid={problem?.field === `${column}.${slot}`}
-              value={cellsOf(text, column)[slot]}
-              inputMode="numeric"
-              maxLength={digits + 1}
-              selectTextOnFocus
-              onNext={() => focusAfter(column, slot)}
-              // Typing the value that a cell already holds changes no text, but must still move on.
-              onKeyPress={({ nativeEvent: { key } }) => {
-                if (key === cellsOf(text, column)[slot] && isWhole(key))
-                  setTimeout(() => focusAfter(column, slot));
-              }}
-              onChangeText={(typed) => {
-                const value = typed.trim().slice(-digits);
-                onChange(withCell(text, column, slot, value));
-                if (isWhole(value)) focusAfter(column, slot);
-              }}
-              containerStyle={styles.cell}
-              style={styles.input}
-            />
-          ))}
+          {COLUMNS.map((column) => cellField(column, slot))}
         </View>
         {problem?.field?.endsWith(`.${slot}`) && <ErrorText>{problem.message}</ErrorText>}
       </View>
     );
-  };
+  }
 
   return (
     <>

@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { mayDiscard } from '@/components/ui/mayDiscard';
 import { Screen } from '@/components/ui/Screen';
 import { ErrorText } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
 import { useSystemBack } from '@/components/ui/useSystemBack';
 import { roundPath } from '@/lib/links/paths';
 import { createRound } from '@/lib/round/actions';
@@ -49,6 +50,8 @@ export function NewRound({ user }: { user: Profile }): ReactElement {
   // Nobody gets past a step that has something wrong with it.
   const step = 'problem' in reviewed ? Math.min(draft.step, reviewed.step) : draft.step;
   useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [step]);
+
+  const withCourseKept = (old: Draft): Draft => ({ ...old, courseName: text.courseName });
 
   const update: UpdateDraft = (change) => {
     setProblem(null);
@@ -89,7 +92,7 @@ export function NewRound({ user }: { user: Profile }): ReactElement {
     const hasTyped =
       step === STEPS.players && Object.values(entry.form.getValues()).some((value) => value.trim() !== '');
     if (hasTyped && !(await entry.submit())) return scroller.current?.scrollToEnd();
-    if (step < STEPS.games || 'problem' in reviewed) return goTo(step + 1);
+    if (step < STEPS.games || 'problem' in reviewed) return goTo(step + 1, withCourseKept);
     const created = createRound(reviewed.setup);
     if (created.status === 'refused') return setProblem(created.error);
     router.replace(roundPath(created.roundId, 'setup'));
@@ -131,15 +134,8 @@ export function NewRound({ user }: { user: Profile }): ReactElement {
         <SameAsLastTime
           last={lastRound}
           userId={user.id}
-          onPress={() =>
-            goTo(STEPS.games, (old) =>
-              asLastTime(
-                step === STEPS.course ? old : { ...old, courseName: text.courseName },
-                lastRound,
-                user,
-              ),
-            )
-          }
+          withCourse={draft.courseName === undefined}
+          onPress={() => goTo(STEPS.games, (old) => asLastTime(old, lastRound, user))}
         />
       )}
       {step === STEPS.course && (
@@ -148,13 +144,14 @@ export function NewRound({ user }: { user: Profile }): ReactElement {
           homeClub={user.homeClub}
           recent={courses}
           problem={problem}
-          onChange={(change) => update((old) => ({ ...old, courseName: text.courseName, ...change }))}
+          onChange={(change) => update((old) => ({ ...withCourseKept(old), ...change }))}
         />
       )}
       {step === STEPS.players && (
         <>
           <DraftPlayers draft={draft} update={update} />
           <AddPlayerFields entry={entry} />
+          <Text variant="detail">Others can join by code or QR once you reach the lobby.</Text>
         </>
       )}
       {step === STEPS.games && 'round' in reviewed && <GameSetup round={reviewed.round} onEdit={editGames} />}

@@ -9,17 +9,19 @@ import type { LastRound } from '@/lib/setup/draft';
 interface SameAsLastTimeProps {
   last: LastRound;
   userId: string;
+  /** False once a course has been chosen, which then stays. */
+  withCourse: boolean;
   onPress: () => void;
 }
 
-export function SameAsLastTime({ last, userId, onPress }: SameAsLastTimeProps): ReactElement {
+export function SameAsLastTime({ last, userId, withCourse, onPress }: SameAsLastTimeProps): ReactElement {
   const others = last.players.filter((player) => player.userId !== userId).map(({ name }) => name);
   const games = last.games.map((game) => `${gameTitle(game)} ${formatMoney(game.stake)}`);
   return (
     <Row
       edge="accent"
       title="Same as last time"
-      detail={[describeCompany(others), ...games].join(' · ')}
+      detail={[withCourse && last.courseName, describeCompany(others), ...games].filter(Boolean).join(' · ')}
       onPress={onPress}
     />
   );

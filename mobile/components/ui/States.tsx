@@ -24,7 +24,7 @@ export function Empty({ title, message, children }: EmptyProps): ReactElement {
         </Text>
       ) : null}
       <Rule />
-      <Text tone="secondary" center>
+      <Text tone="secondary" center style={styles.message}>
         {message}
       </Text>
       {children}
@@ -69,6 +69,7 @@ export function Retry({ message, onRetry, busy }: RetryProps): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   middle: { flexGrow: 1, justifyContent: 'center', gap: space.gutter, padding: space.section },
+  message: { alignSelf: 'center', maxWidth: 260 },
   retry: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -39,7 +39,9 @@ export function cellsOf({ grid, ...layout }: CourseText, column: Column): string
     holeNumbers(layout).map((hole) => wholeCourse[hole - 1]);
   if (column === 'par') return played(grid.par);
   const { all, [indexesKey(layout)]: own } = grid.indexes;
-  return own ?? (all ? played(all) : asText(defaultStrokeIndexes(layout.holes)));
+  // Half of an untouched 1–18 would give the front nine all of a player's strokes, and the back nine few.
+  const isRealCard = all !== undefined && String(all) !== String(defaultStrokeIndexes(18));
+  return own ?? (isRealCard ? played(all) : asText(defaultStrokeIndexes(layout.holes)));
 }
 
 function withCells(grid: Grid, layout: Layout, column: Column, cells: string[]): Grid {

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform, StyleSheet } from 'react-native';
 import { createSignal, useSignal } from '@/lib/signal';
 import { onSavedElsewhere } from './onSavedElsewhere';
-import { PALETTES, THEME_KEY, type Colors, type ThemeName } from './tokens';
+import { PALETTES, type Colors, type ThemeName } from './tokens';
 
 export { COLUMN_WIDTH, PRESS, radius, space, TAP_SIZE, type Colors, type ThemeName } from './tokens';
 
@@ -12,6 +12,8 @@ export const SERIF = Platform.select({
   web: '"Times New Roman", "Liberation Serif", serif',
   default: 'serif',
 });
+
+const THEME_KEY = 'carryover.theme';
 
 const themeName = createSignal<ThemeName>('dark');
 

@@ -2,9 +2,6 @@
 
 export type ThemeName = 'dark' | 'light';
 
-/** Where the player's choice is saved. */
-export const THEME_KEY = 'carryover.theme';
-
 const dark = {
   page: '#000000',
   bar: '#050507',

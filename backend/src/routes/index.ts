@@ -9,6 +9,7 @@ import { joiningRoutes } from './joining';
 import { meRoutes } from './me';
 import { peopleRoutes } from './people';
 import { roundRoutes } from './rounds';
+import { scanRoutes } from './scans';
 import { statsRoutes } from './stats';
 
 export const API_ROUTERS: ((services: Services) => Router)[] = [
@@ -21,4 +22,5 @@ export const API_ROUTERS: ((services: Services) => Router)[] = [
   meRoutes,
   peopleRoutes,
   statsRoutes,
+  scanRoutes,
 ];

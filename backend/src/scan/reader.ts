@@ -8,8 +8,10 @@ import { findNines } from './findNines';
 import { NINE } from './grid/runs';
 import { loadLikeness } from './grid/shapes';
 import { decodePhoto } from './image/decode';
+import type { Raster } from './image/raster';
 import { range } from './numbers';
 import { findPlayers, parsFor, type Half } from './players';
+import { cellSpot, nameSpot } from './spots';
 import { doubted, judgeNine, notationOf, type Notation } from './strokes';
 import { loadRecognizer } from './text/recognizer';
 
@@ -18,19 +20,23 @@ export interface Expected extends Pick<Course, 'holes' | 'firstHole' | 'par'> {
   players: Pick<Player, 'playerId' | 'name'>[];
 }
 
-export type Reader = (photo: Uint8Array, expected: Expected) => Promise<ScanRow[]>;
+export type Reader = (file: Uint8Array, expected: Expected) => Promise<ScanRow[]>;
 
 interface SeenHalf extends Half {
   looks: Look[];
   pars: number[];
 }
 
-function cellsOf({ nine, joined, looks, pars }: SeenHalf, notation: Notation, trusted: boolean): ScanCell[] {
+function cellsOf(photo: Raster, half: SeenHalf, notation: Notation, trusted: boolean): ScanCell[] {
+  const { nine, line, joined, looks, pars } = half;
   return judgeNine(looks, pars, notation).flatMap((verdict, offset) => {
     if (verdict === null) return [];
+    const { strokes, confidence } = trusted && joined && nine.numbered ? verdict : doubted(verdict);
     return {
       hole: nine.firstHole + offset,
-      ...(trusted && joined && nine.numbered ? verdict : doubted(verdict)),
+      strokes,
+      confidence: Number(confidence.toFixed(3)),
+      spot: cellSpot(photo, nine.grid, line.span, offset),
     };
   });
 }
@@ -38,8 +44,9 @@ function cellsOf({ nine, joined, looks, pars }: SeenHalf, notation: Notation, tr
 export async function loadReader(): Promise<Reader> {
   const [recognize, likeness] = await Promise.all([loadRecognizer(), loadLikeness()]);
 
-  return async (photo, expected) => {
-    const nines = await findNines(await decodePhoto(photo), expected, likeness, recognize);
+  return async (file, expected) => {
+    const photo = await decodePhoto(file);
+    const nines = await findNines(photo, expected, likeness, recognize);
     const players = await findPlayers(
       nines,
       expected.players.map((player) => player.name),
@@ -61,14 +68,15 @@ export async function loadReader(): Promise<Reader> {
     // A high handicapper's counts over par can look like strokes, so one such row casts doubt on the others.
     const notations = seen.map(notationOf);
     const someToPar = notations.includes('toPar');
-    return players.map(({ player, named }, row) => {
+    return players.map(({ player, named, halves: [first] }, row) => {
       const notation = notations[row] === 'strokes' || !someToPar ? 'strokes' : 'toPar';
       const trusted = notations[row] === 'strokes' && !someToPar;
       return {
         playerId: player === null ? null : expected.players[player].playerId,
         named,
+        nameSpot: nameSpot(photo, first.nine.grid, first.line.span),
         notation,
-        cells: seen[row].flatMap((half) => cellsOf(half, notation, trusted)),
+        cells: seen[row].flatMap((half) => cellsOf(photo, half, notation, trusted)),
       };
     });
   };

@@ -1,5 +1,5 @@
 // Turns several looks at a player's nine into strokes, each with an honest confidence.
-import { SURE } from '@carryover/core/protocol/scans';
+import { DOUBTFUL } from '@carryover/core/protocol/scans';
 import type { Strokes } from '@carryover/core/round/card';
 import { LIMITS } from '@carryover/core/round/limits';
 import { ENTRIES, isLegible, likeliest, type Look, type Odds } from './cells/figures';
@@ -13,7 +13,6 @@ export interface Verdict {
 }
 
 const STROKES = range(LIMITS.maxStrokes + 1);
-const DOUBTFUL = SURE - 0.1;
 /** How often each score is made, from two under par upward. It only breaks near ties. */
 const USUAL = [0.02, 0.3, 1, 1, 1, 0.7, 0.5, 0.3, 0.15];
 const usual = (overPar: number): number => USUAL[overPar + 2] ?? (overPar < 0 ? 0.005 : 0.05);

@@ -5,13 +5,28 @@ import type { Problem } from './problem';
 /** A cell whose confidence is under this must be confirmed. */
 export const SURE = 0.9;
 
+/** The most confidence given to a cell that there is any reason to doubt. */
+export const DOUBTFUL = 0.8;
+
 export const SCAN_LIMITS = { photoBytes: 12 * 1024 * 1024, photoPixels: 52_000_000 } as const;
+
+/** A place in the photo, once that is turned as its EXIF data says. */
+export interface Spot {
+  /** Shares of the photo's width and height. */
+  x: number;
+  y: number;
+  /** A share of its width. */
+  size: number;
+  /** Degrees clockwise from upright at which the writing lies. */
+  turn: number;
+}
 
 export interface ScanCell {
   hole: number;
   /** Null where something is written that could not be read. Blank cells are left out. */
   strokes: Strokes;
   confidence: number;
+  spot: Spot;
 }
 
 /** One handwritten line of the card. */
@@ -19,6 +34,7 @@ export interface ScanRow {
   playerId: string | null;
   /** False when the name could not be read, so that the player is a guess. */
   named: boolean;
+  nameSpot: Spot;
   /** `toPar`: written as over or under par, and converted to strokes here. */
   notation: 'strokes' | 'toPar';
   cells: ScanCell[];

@@ -12,6 +12,7 @@ export interface Sheet {
   level: Raster;
   pitch: number;
   fromPhoto: (point: Point) => Point;
+  toPhoto: (point: Point) => Point;
 }
 
 /** In hole widths from the first hole. */
@@ -43,18 +44,20 @@ export function sheetAround(photo: Raster, anchor: Anchor): Sheet {
   const left = -REACH.before * pitch;
   const top = Math.max(-REACH.across * pitch, Math.min(...corners));
   const bottom = Math.min(REACH.across * pitch, Math.max(...corners));
-  const picture = paint(REACH.after * pitch - left, bottom - top, (x, y) =>
-    sample(
-      photo,
-      origin.x + (x + left) * along.x + (y + top) * across.x,
-      origin.y + (x + left) * along.y + (y + top) * across.y,
-    ),
-  );
+  const toPhoto = ({ x, y }: Point): Point => ({
+    x: origin.x + (x + left) * along.x + (y + top) * across.x,
+    y: origin.y + (x + left) * along.y + (y + top) * across.y,
+  });
+  const picture = paint(REACH.after * pitch - left, bottom - top, (x, y) => {
+    const point = toPhoto({ x, y });
+    return sample(photo, point.x, point.y);
+  });
   return {
     picture,
     upright: ruling(picture, 'y'),
     level: ruling(picture, 'x'),
     pitch,
+    toPhoto,
     fromPhoto: (point) => ({ x: project(point, along) - left, y: project(point, across) - top }),
   };
 }

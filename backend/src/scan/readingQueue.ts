@@ -1,0 +1,74 @@
+// Hands photos to the reader's thread one at a time. The thread starts on first use and stops when idle.
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import { SCAN_PROBLEMS, type ScanRow } from '@carryover/core/protocol/scans';
+import { ScanFailure } from './failures';
+import type { Answer, Task } from './worker';
+
+export const QUEUE_LIMITS = { photos: 8, readingMs: 60_000, idleMs: 10 * 60_000 };
+
+function startWorker(): Worker {
+  if (!import.meta.url.endsWith('.ts')) return new Worker(new URL('scan-worker.js', import.meta.url));
+  // Run from source, the thread needs a TypeScript loader of its own.
+  const [loader, entry] = [import.meta.resolve('tsx/esm/api'), new URL('worker.ts', import.meta.url)].map(
+    (url) => JSON.stringify(url),
+  );
+  return new Worker(`import(${loader}).then((tsx) => (tsx.register(), import(${entry})))`, {
+    eval: true,
+    execArgv: [],
+  });
+}
+
+export class ReadingQueue {
+  private worker: Worker | undefined;
+  private last: Promise<unknown> = Promise.resolve();
+  private photos = 0;
+  private idleTimer: NodeJS.Timeout | undefined;
+  private readonly closing = new AbortController();
+
+  constructor(private readonly limits = QUEUE_LIMITS) {}
+
+  async read(task: Task): Promise<ScanRow[]> {
+    if (this.photos >= this.limits.photos) throw new ScanFailure(SCAN_PROBLEMS.busy);
+    this.photos++;
+    clearTimeout(this.idleTimer);
+    const turn = this.last.then(() => this.ask(task));
+    this.last = turn.catch(() => undefined);
+    const answer = await turn.finally(() => {
+      if (--this.photos === 0)
+        this.idleTimer = setTimeout(() => void this.stopWorker(), this.limits.idleMs).unref();
+    });
+    if ('problem' in answer) throw new ScanFailure(answer.problem);
+    return answer.rows;
+  }
+
+  async close(): Promise<void> {
+    this.closing.abort();
+    await this.stopWorker();
+  }
+
+  private async ask(task: Task): Promise<Answer> {
+    if (this.closing.signal.aborted) return { problem: SCAN_PROBLEMS.busy };
+    const deadline = AbortSignal.timeout(this.limits.readingMs);
+    this.worker ??= startWorker();
+    this.worker.postMessage(task);
+    try {
+      const [answer] = await once(this.worker, 'message', {
+        signal: AbortSignal.any([deadline, this.closing.signal]),
+      });
+      return answer;
+    } catch (error) {
+      await this.stopWorker();
+      if (this.closing.signal.aborted) return { problem: SCAN_PROBLEMS.busy };
+      if (deadline.aborted) return { problem: SCAN_PROBLEMS.tooSlow };
+      throw error;
+    }
+  }
+
+  private async stopWorker(): Promise<void> {
+    const { worker } = this;
+    this.worker = undefined;
+    // A thread that is being stopped has nobody left to tell of its errors.
+    await worker?.on('error', () => undefined).terminate();
+  }
+}

@@ -1,0 +1,12 @@
+// One foursome's round, to draw on cards.
+import type { SampleCard } from './drawCard';
+
+export const SAMPLE_ROUND = {
+  par: [4, 5, 3, 4, 4, 3, 5, 4, 4, 4, 3, 5, 4, 4, 5, 3, 4, 4],
+  rows: [
+    { name: 'Ana', strokes: [4, 6, 3, 5, 4, 2, 5, 7, 4, 5, 4, 5, 3, 4, 6, 3, 5, 4] },
+    { name: 'Ben', strokes: [6, 7, 4, 4, 8, 5, 6, 5, 5, 4, 3, 9, 6, 5, 7, 4, 6, 5] },
+    { name: 'Carlos', strokes: [5, 4, 5, 6, 5, 3, 8, 4, 6, 7, 5, 6, 5, 4, 5, 6, 3, 7] },
+    { name: 'Dee', strokes: [7, 8, 6, 5, 6, 4, 10, 6, 7, 6, 4, 7, 8, 5, 9, 5, 7, 6] },
+  ],
+} satisfies SampleCard;

@@ -94,6 +94,15 @@ CREATE TABLE "rounds" (
 	CONSTRAINT "rounds_joinCode_unique" UNIQUE("join_code")
 );
 --> statement-breakpoint
+CREATE TABLE "scan_jobs" (
+	"round_id" text NOT NULL,
+	"foursome" integer NOT NULL,
+	"id" text NOT NULL,
+	"rows" json NOT NULL,
+	"read_at" bigint NOT NULL,
+	CONSTRAINT "scan_jobs_round_id_foursome_id_pk" PRIMARY KEY("round_id","foursome","id")
+);
+--> statement-breakpoint
 CREATE TABLE "frozen_totals" (
 	"round_id" text PRIMARY KEY NOT NULL,
 	"seats" json NOT NULL
@@ -135,4 +144,5 @@ CREATE INDEX "presence_server_id_index" ON "presence" USING btree ("server_id");
 CREATE INDEX "round_changes_events" ON "round_changes" USING btree ("round_id","revision") WHERE event is not null;--> statement-breakpoint
 CREATE INDEX "round_users_user_id_finished_at_round_id_index" ON "round_users" USING btree ("user_id","finished_at","round_id");--> statement-breakpoint
 CREATE INDEX "round_users_user_id_created_at_index" ON "round_users" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "scan_jobs_read_at_index" ON "scan_jobs" USING btree ("read_at");--> statement-breakpoint
 CREATE INDEX "user_results_user_id_finished_at_index" ON "user_results" USING btree ("user_id","finished_at");

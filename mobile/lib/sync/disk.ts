@@ -24,13 +24,20 @@ export const KEYS = {
   change: (id: ReplicaId, queued: QueuedChange): string => `${PREFIX}change/${keyOf(id)}/${idOf(queued)}`,
 };
 
+function keyFor(record: Saved): string {
+  if (record.kind === 'pass') return KEYS.pass(record.pass.guestId);
+  if (record.kind === 'round') return KEYS.round(record);
+  return record.kind === 'change' ? KEYS.change(record, record.queued) : KEYS[record.kind];
+}
+
 export const isSessionKey = (key: string): boolean => key === KEYS.user || key.startsWith(KEYS.pass(''));
 
 /** A damaged record is passed over, so that it cannot keep the rest from opening. */
 export function readRecord(key: string, text: string | null): Saved | null {
   if (text === null || !key.startsWith(PREFIX)) return null;
   try {
-    return JSON.parse(text);
+    const record: Saved = JSON.parse(text);
+    return keyFor(record) === key ? record : null;
   } catch {
     return null;
   }

@@ -2,8 +2,8 @@
 // Plain HTTP allows no service worker. There the browser's own cache keeps them, though a reload needs signal.
 
 /** The screen that is opening has the connection to itself for this long. */
-const HEAD_START_MS = 1000;
-const AT_ONCE = 3;
+const HEAD_START_MS = 300;
+const AT_ONCE = 4;
 
 let fetching = false;
 

@@ -1,0 +1,23 @@
+// Takes a phone's signal away, once the app has fetched what it needs to do without.
+import { expect, type Locator, type Page } from '@playwright/test';
+
+export const syncBanner = (page: Page): Locator => page.getByTestId('sync-banner').filter({ visible: true });
+
+/** Resolves once the screens that have not been visited are in the browser's cache. */
+export async function screensFetched(page: Page): Promise<void> {
+  const files: string[] = await await page.evaluate(() =>
+    fetch('/offline.json').then((reply) => reply.json()),
+  );
+  await page.waitForFunction(
+    (paths) => paths.every((path) => performance.getEntriesByName(location.origin + path).length > 0),
+    files,
+  );
+}
+
+export async function loseSignal(page: Page): Promise<void> {
+  await screensFetched(page);
+  await page.context().setOffline(true);
+  await expect(syncBanner(page)).toContainText('Offline');
+}
+
+export const regainSignal = (page: Page): Promise<void> => page.context().setOffline(false);

@@ -1,0 +1,52 @@
+// The app's one scan queue, and how screens watch it.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect } from 'react';
+import { scansApi } from '../api/scans';
+import { actorIn, passOf, type Session } from '../session/session';
+import { useSignal } from '../signal';
+import { unsentCount } from '../store/selectors';
+import { useAppSelector } from '../store/useAppSelector';
+import { client } from '../sync/appClient';
+import { newId } from '../sync/newId';
+import type { ScanJob } from './job';
+import { photoStore } from './photoStore';
+import { ScanQueue } from './queue';
+
+const isOwn = (session: Session, { actorId, roundId }: ScanJob): boolean =>
+  actorId === actorIn(session, roundId) || actorId === session.user?.id;
+
+export const scans = new ScanQueue({
+  storage: AsyncStorage,
+  photos: photoStore,
+  clock: {
+    now: Date.now,
+    after(ms, run) {
+      const timer = setTimeout(run, ms);
+      return () => clearTimeout(timer);
+    },
+  },
+  random: Math.random,
+  newId,
+  send: scansApi.read,
+  maySend(job) {
+    const state = client.store.getState();
+    return isOwn(state.session, job) && unsentCount(state, job.roundId) === 0;
+  },
+});
+
+client.news.reconnected.on(scans.hurry);
+client.store.subscribe(() => {
+  // A guest's scans follow them into their account, as their scores do.
+  for (const { id, actorId } of scans.jobs.get()) {
+    const accountId = passOf(client.store.getState().session, actorId)?.accountId;
+    if (accountId) scans.update(id, { actorId: accountId });
+  }
+  scans.nudge();
+});
+
+/** This user's scans of the round. */
+export function useScanJobs(roundId: string): ScanJob[] {
+  const session = useAppSelector((state) => state.session);
+  useEffect(() => void scans.restore(), []);
+  return useSignal(scans.jobs).filter((job) => job.roundId === roundId && isOwn(session, job));
+}

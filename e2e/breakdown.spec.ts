@@ -119,3 +119,45 @@ test('with 16 players the strip shows one foursome, and the field is one tap awa
   await sheet.getByRole('button', { name: 'Back' }).tap();
   await expect(field).toHaveCount(16);
 });
+
+test('a finger scrolls the sheet, and pulling it down or tapping above it closes it', async ({
+  api,
+  phone,
+}) => {
+  const ana = await api.signUp('Ana');
+  const round = await api.createRound(ana, { players: [ana, 'Ben'], games: [{ type: 'skins' }] });
+  await api.score(ana, round, { Ana: Array(18).fill(4), Ben: Array(18).fill(5) });
+  const page = await phone({ user: ana, path: scorecardPath(round), size: 'small' });
+  const sheet = sheetOf(page);
+  const touch = await page.context().newCDPSession(page);
+
+  async function open() {
+    await stripNet(page, 'Ana').tap();
+    // At rest, the sheet covers 88% of the screen.
+    await expect
+      .poll(async () => Math.round((await sheet.getByTestId('grabber').boundingBox())?.y ?? 0))
+      .toBe(89);
+  }
+  async function drag(from: number, to: number) {
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 180, y: from }] });
+    for (let step = 1; step <= 12; step++) {
+      const touchPoints = [{ x: 180, y: from + ((to - from) * step) / 12 }];
+      await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+    }
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  await open();
+  await page.touchscreen.tap(180, 30);
+  await expect(sheet).toBeHidden();
+
+  await open();
+  const lastRow = sheet.getByRole('row', { name: /^Hole 18/ });
+  await expect(lastRow).not.toBeInViewport();
+  await expect(async () => {
+    await drag(620, 200);
+    await expect(lastRow).toBeInViewport({ timeout: 1000 });
+  }).toPass({ timeout: 20_000 });
+  await drag(90, 600);
+  await expect(sheet).toBeHidden();
+});

@@ -124,9 +124,9 @@ test('with no signal the money so far still shows, and ending sends the queue fi
   const ana = await api.signUp('Ana');
   const round = await api.createRound(ana, { holes: 9, players: [ana, 'Ben'], games: [{ type: 'skins' }] });
   await api.score(ana, round, { Ana: pars(8), Ben: pars(8) });
-  const page = await phone({ user: ana, path: scorecardPath(round) });
+  const page = await phone({ user: ana, path: scorecardPath(round), context: { serviceWorkers: 'allow' } });
   await expect(page.getByTestId('hole')).toHaveText('Hole 9');
-  await page.waitForLoadState('networkidle');
+  await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 });
 
   await page.context().setOffline(true);
   await keyIn(page, 3, 4);

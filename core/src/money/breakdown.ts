@@ -100,7 +100,7 @@ function termsOf(gameCard: GameCard, place: number, voice: Voice): string {
   if (!game.net) return `${howItPays(game)}.`;
   const places = handicaps.length > MOST_NAMED + 1 ? [place] : handicaps.map((_, each) => each);
   const playingOff = places
-    .map((each) => `${nameAt(gameCard, voice, each, 'you')} ${handicaps[each]}`)
+    .map((each) => `${nameAt(gameCard, voice, each, 'you')}\u00a0${handicaps[each]}`)
     .join(', ');
   return `${howItPays(game)}. Scores are net. Handicaps${game.options.offLow ? ' off the low player' : ''}: ${playingOff}.`;
 }

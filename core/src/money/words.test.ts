@@ -87,9 +87,9 @@ describe('the breakdown', () => {
         { players: { A: { handicap: 8 }, B: { name: 'Ben', handicap: 20 } } },
       ),
     );
-    expect(match.terms).toContain('Handicaps off the low player: you 0, Ben 12');
+    expect(match.terms).toContain('Handicaps off the low player: you\u00a00, Ben\u00a012');
     expect(match.bets[0].rows[0]).toMatchObject({ dots: 0, result: 'Lost 5–4' });
-    expect(points.terms).toContain('Handicaps: you 8, Ben 20');
+    expect(points.terms).toContain('Handicaps: you\u00a08, Ben\u00a020');
     expect(points.bets[0].rows[0]).toMatchObject({ dots: 1, result: '4 for 2 pts v 3' });
   });
 

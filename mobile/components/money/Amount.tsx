@@ -1,18 +1,16 @@
 // The one way in which money is shown. Given its source, an amount is a button that opens its breakdown.
 import { formatMoney, formatSigned } from '@carryover/core/money/format';
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Tap } from '@/components/ui/Tap';
-import { Text, type Tone } from '@/components/ui/Text';
+import { Text, type TextProps, type Tone } from '@/components/ui/Text';
 import { type AmountSource, openBreakdown, usePreloadedSheet } from './openBreakdown';
 
-interface FigureProps {
+interface FigureProps extends Pick<TextProps, 'style' | 'testID' | 'adjustsFontSizeToFit'> {
   cents: number;
   size?: 'detail' | 'row' | 'figure' | 'display';
   /** A payment is nobody's win or loss, so it has no sign or colour. */
   isPayment?: boolean;
-  style?: StyleProp<TextStyle>;
-  testID?: string;
 }
 
 interface AmountProps extends FigureProps {
@@ -31,10 +29,10 @@ const written = (cents: number, isPayment?: boolean): string =>
 export const breakdownLabel = (whose: string | undefined, cents: number, isPayment?: boolean): string =>
   `${whose ? `${whose} ` : ''}${written(cents, isPayment)}, show breakdown`;
 
-function Figure({ cents, size = 'figure', isPayment, style, testID }: FigureProps): ReactElement {
+function Figure({ cents, size = 'figure', isPayment, style, ...text }: FigureProps): ReactElement {
   return (
     <Text
-      testID={testID}
+      {...text}
       variant={size}
       tone={isPayment ? 'text' : toneOf(cents)}
       numberOfLines={1}

@@ -1,7 +1,7 @@
 // The bottom sheet that holds a breakdown. It sits in a modal, which traps focus and takes Escape and Back.
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactElement, useRef, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
@@ -40,7 +40,7 @@ function Body({ state, subject, onShow }: BodyProps): ReactElement {
 }
 
 function Grabber(): ReactElement {
-  return <View style={useStyles().grabber} />;
+  return <View testID="grabber" style={useStyles().grabber} />;
 }
 
 export function MoneySheet({ subject: first, onClose }: MoneySheetProps): ReactElement {
@@ -66,18 +66,16 @@ export function MoneySheet({ subject: first, onClose }: MoneySheetProps): ReactE
     >
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim]} />
       <GestureHandlerRootView style={styles.column}>
-        <View
-          aria-hidden
-          style={styles.fill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={slideAway}
-        />
+        {/* First, so that focus lands here: focus on a sheet that is still sliding in would scroll it out of place. */}
+        <Pressable role="button" aria-label="Close" style={styles.outside} onPress={slideAway} />
         <BottomSheet
           ref={sheet}
           snapPoints={SNAP_POINTS}
           topInset={insets.top}
           enableDynamicSizing={false}
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           animationConfigs={SLIDE}
           onClose={onClose}
           handleComponent={Grabber}
@@ -109,6 +107,7 @@ export function MoneySheet({ subject: first, onClose }: MoneySheetProps): ReactE
 
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
+  outside: { flex: 1, outlineWidth: 0 },
   scrim: { backgroundColor: colors.scrim },
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
   sheet: {

@@ -36,7 +36,12 @@ const Tile = memo(function Tile({ roundId, playerId, name, cents }: TileProps): 
       <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
         {name}
       </Text>
-      <Amount testID={`net-${playerId}`} cents={cents} style={[styles.net, { fontSize }]} />
+      <Amount
+        testID={`net-${playerId}`}
+        cents={cents}
+        adjustsFontSizeToFit
+        style={[styles.net, { fontSize }]}
+      />
     </Tap>
   );
 });

@@ -5,7 +5,8 @@ import { copyFileSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join, posix } from 'node:path';
 import { root } from '../steps.js';
 
-const LINK_ROUTES = ['./_layout.tsx', './join/[code].tsx', './invite/[token].tsx'];
+/** The router runs every layout as it starts, whichever screen opens. */
+const LINK_ROUTE = /\/_layout\.tsx$|^\.\/(join|invite)\/\[/;
 
 const SCRIPT_TAG = /<script src="([^"]+)" defer><\/script>/g;
 const scriptTag = (path) => `<script src="${path}" defer></script>`;
@@ -25,10 +26,11 @@ function modulesIn(script) {
 }
 
 /** The router's table has a getter for each route file, which names the dependency that it loads. */
-function scriptOfRoute(modules, route) {
-  const table = modules.find(({ code }) => code.includes(`"${route}":`));
-  const [, place] = /\[(\d+)\],\w+\.paths\)/.exec(table.code.split(`"${route}":`)[1]);
-  return table.paths[table.ids[place]];
+function linkRouteScripts(entry) {
+  const { code, ids, paths } = entry.find((module) => module.code.includes('"./_layout.tsx":'));
+  return [...code.matchAll(/"(\.\/[^"]+)":\{[^}]*\[(\d+)\],\w+\.paths\)/g)]
+    .filter(([, route]) => LINK_ROUTE.test(route))
+    .map(([, , place]) => paths[ids[place]]);
 }
 
 function neededBy(starts, shared) {
@@ -47,7 +49,7 @@ export function writeLinkPage(folder) {
   const sharedPath = scripts.find((path) => path.includes('/__common-'));
   const entry = modulesIn(read(scripts.find((path) => path.includes('/entry-'))));
   const shared = modulesIn(read(sharedPath));
-  const routeScripts = LINK_ROUTES.map((route) => scriptOfRoute(entry, route));
+  const routeScripts = linkRouteScripts(entry);
   const needed = neededBy([...entry, ...routeScripts.map(read).flatMap(modulesIn)], shared);
 
   function writePart(name, modules) {

@@ -1,6 +1,7 @@
 // How this phone got into its recent rounds, so that a link leads back to the seat even with no signal.
 import type { JoinRequest } from '@carryover/core/protocol/joining';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { client } from '@/lib/sync/appClient';
 import type { JoinLink } from './joinLink';
 
 export interface WayBack {
@@ -32,6 +33,12 @@ export function rememberWayBack(fields: WayBack): Promise<void> {
   });
   return written;
 }
+
+// Codes and personal links must not pass to the next user of the phone.
+client.news.userChanged.on(() => {
+  if (client.sessions.current.user === null)
+    written = written.then(() => AsyncStorage.removeItem(KEY)).catch(() => undefined);
+});
 
 const find = async (matches: (way: WayBack) => boolean): Promise<WayBack | null> =>
   (await written.then(read)).find(matches) ?? null;

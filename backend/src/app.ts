@@ -4,6 +4,7 @@ import express, { type Express } from 'express';
 import { answerFailures, notFound } from './middleware/failures';
 import { crossOrigin, securityHeaders } from './middleware/headers';
 import { MAX_MESSAGE_BYTES, refuseNulInUrl } from './middleware/input';
+import { logRequests } from './middleware/requestLog';
 import { API_ROUTERS } from './routes';
 import type { Services } from './services';
 import { webApp } from './web';
@@ -12,6 +13,7 @@ export function createApp(services: Services): Express {
   const app = express();
   app.set('trust proxy', services.config.trustProxy);
   app.set('etag', false);
+  if (services.log.isLevelEnabled('debug')) app.use(logRequests(services.log));
   app.use(securityHeaders(services.config), crossOrigin, refuseNulInUrl, compression());
   app.use(express.json({ limit: MAX_MESSAGE_BYTES }));
   app.use(API_ROUTERS.map((routes) => routes(services)));

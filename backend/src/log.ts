@@ -1,4 +1,4 @@
-// JSON logs. Requests are logged by route pattern, and errors are scrubbed, so no line identifies anyone.
+// JSON logs. Errors may quote what they failed on, so they are scrubbed of tokens, phones and emails.
 import { type DestinationStream, type Logger, pino } from 'pino';
 import { rootCause } from './errors';
 

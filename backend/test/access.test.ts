@@ -27,7 +27,7 @@ test('the table has every route, every change and every socket message', () => {
 
 /** `refused` stands only for want of permission. Any other refusal shows as its key, and fails the test. */
 function answerOf({ status, body }) {
-  const error = body.results?.[0].error;
+  const error = body.results?.[0]?.error;
   if (!error) return status;
   return refusal(error).status === 403 ? 'refused' : error.key;
 }

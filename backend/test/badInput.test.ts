@@ -2,7 +2,7 @@ import { parseRoundFile } from '@carryover/core/schemas/round';
 import fc from 'fast-check';
 import { afterEach, expect, test } from 'vitest';
 import { MAX_MESSAGE_BYTES } from '../src/middleware/input';
-import { CHANGES, ROUTES } from './accessTable';
+import { CHANGES, formOf, ROUTES } from './accessTable';
 import { startFullServer } from './fullServer';
 import { score } from './rounds';
 import { pathIn, setScene } from './scene';
@@ -75,7 +75,7 @@ async function sendRaw(method: string, path: string, token: string, body?: BodyI
   return { status: response.status, text: await response.text() };
 }
 
-const withBodies = Object.entries(ROUTES).filter(([, [, body]]) => body);
+const withBodies = Object.entries(ROUTES).filter(([route, [, body]]) => body && route !== 'POST /scans');
 
 test.each(withBodies)('%s survives spoiled bodies', async (route, [, body]) => {
   const [method, pattern] = route.split(' ');
@@ -103,6 +103,19 @@ test.each(CHANGES)(
     expect((await organizer.post(`/rounds/${scene.id}/finish`)).status).toBe(200);
   },
 );
+
+test('a spoiled scan form gets a 4xx', async () => {
+  const { id, callers } = await setScene(server);
+  const fields = { roundId: id, foursome: '1', id: 'scan' };
+  for (const name of [...Object.keys(fields), 'photo', 'roundId[a][b]']) {
+    for (const text of ODD_TEXT) {
+      const { status } = await callers.organizer.post('/scans', formOf({ ...fields, [name]: text }));
+      expect(Math.floor(status / 100), `${name}: ${text}`).toBe(4);
+    }
+  }
+  const cutShort = { 'content-type': 'multipart/form-data; boundary=x' };
+  expect((await sendRaw('POST', '/scans', callers.guest.token, '--x\r\nbad', cutShort)).status).toBe(400);
+});
 
 test('odd text in a path or a query is never a server error', async () => {
   const scene = await setScene(server);

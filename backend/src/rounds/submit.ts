@@ -6,7 +6,7 @@ import { applyChange } from '@carryover/core/round/apply';
 import type { Author, PlayerChange } from '@carryover/core/round/changes';
 import type { Session } from '../accounts/sessions';
 import type { Db } from '../db/database';
-import { asUser } from '../middleware/caller';
+
 import type { Limit } from '../middleware/limiter';
 import type { Services } from '../services';
 import type { Submission } from './batch';
@@ -23,8 +23,7 @@ const NEW_ROUNDS: Limit = { name: 'new-rounds', points: 3000, seconds: 3600 };
 const SEATS_BY_PHONE: Limit = { name: 'seats-by-phone', points: 300, seconds: 3600 };
 
 async function spendLimits({ limiter }: Services, session: Session, changes: PlayerChange[]): Promise<void> {
-  if (changes.some(({ type }) => type === 'round.create'))
-    await limiter.spend(NEW_ROUNDS, asUser(session).userId);
+  if (changes.some(({ type }) => type === 'round.create')) await limiter.spend(NEW_ROUNDS, session.actorId);
   const numbers = changes.flatMap(newSeatsOf).filter(({ phone }) => phone).length;
   if (numbers > 0) await limiter.spend(SEATS_BY_PHONE, session.actorId, numbers);
 }
@@ -49,10 +48,11 @@ async function judge(
 function reasonToBar(
   { round, wasDiscarded }: Draft,
   changes: PlayerChange[],
-  actorId: string,
+  { actorId, userId }: Session,
 ): Problem | null {
   if (round) return maySubmit(round, actorId) ? null : PROBLEMS.notMember;
-  return !wasDiscarded && changes.some(({ type }) => type === 'round.create') ? null : PROBLEMS.roundNotFound;
+  const creates = userId !== null && !wasDiscarded && changes.some(({ type }) => type === 'round.create');
+  return creates ? null : PROBLEMS.roundNotFound;
 }
 
 /**
@@ -75,7 +75,7 @@ export async function submitChanges(
     const draft = await scope.draft(roundId);
     const earlier = await earlierAnswers(scope.tx, roundId, changeIds);
     const answers = new Map(earlier.map((result) => [result.changeId, result]));
-    const bar = reasonToBar(draft, changes, author.actorId);
+    const bar = reasonToBar(draft, changes, session);
     // A removed player still learns which of their changes had counted.
     if (bar && answers.size === 0) throw refusal(bar);
 
@@ -104,9 +104,7 @@ export async function submitChanges(
   };
 
   const fromMemory = (draft: Draft): ChangeResult[] | undefined =>
-    reasonToBar(draft, changes, author.actorId)
-      ? undefined
-      : changes.map((change) => draft.apply(change, author));
+    reasonToBar(draft, changes, session) ? undefined : changes.map((change) => draft.apply(change, author));
 
   const onlyScores =
     new Set(changeIds).size === submissions.length && changes.every(({ type }) => type === 'score.set');

@@ -1,6 +1,7 @@
 import { phoneHash } from '@carryover/core/accounts/phoneHash';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { claim, everythingStored, playRound, statsOf, unusedPhone } from '../../test/accounts';
+import { mailIn } from '../../test/mail';
 import { change, createRound, joinAsGuest, liveRound, readRound, submit } from '../../test/rounds';
 import { startTestServer, type TestServer } from '../../test/server';
 import { connect } from '../../test/socket';
@@ -34,7 +35,7 @@ describe('editing a profile', () => {
 });
 
 describe('deleting an account', () => {
-  test('leaves no name, number, email or club in any table', async () => {
+  test('leaves no name, number, email or club in any table, and no saved mail', async () => {
     const ben = await server.signUp('Ben');
     const phone = unusedPhone();
     const added = { name: 'Zebedee', playerId: 'z', phone };
@@ -47,6 +48,9 @@ describe('deleting an account', () => {
     await submit(ben, removedFrom.id, change({ type: 'player.remove', playerId: 'own' }));
     const joined = await createRound(ben, [ben, 'Cy']);
     await zed.post('/rounds/join', { code: joined.joinCode });
+    const again = { ...seat, playerId: 'again', handicap: 0, foursome: 1 };
+    const [refused] = await submit(ben, joined.id, change({ type: 'player.add', seat: again }));
+    expect(refused.error.message).toContain('Zebedee');
     await playRound(zed, [seat, 'Cy'], { own: [4], Cy: [5] });
     await zed.post('/invites', { channel: 'sms', name: 'Dee', phone: unusedPhone() });
     const personal = new RegExp(
@@ -56,6 +60,8 @@ describe('deleting an account', () => {
 
     expect((await zed.delete('/me')).status).toBe(200);
     expect((await everythingStored(server)).match(personal)?.[0]).toBeUndefined();
+    expect(await mailIn(server.dataDir, zed.email)).toEqual([]);
+    expect(await mailIn(server.dataDir, ben.email)).toHaveLength(1);
   });
 
   test('ends its sessions, and frees its email and number', async () => {

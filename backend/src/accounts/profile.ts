@@ -4,6 +4,7 @@ import type { Round, SeatLink } from '@carryover/core/round/round';
 import { and, eq, isNull } from 'drizzle-orm';
 import { sessions, users } from '../db/schema/accounts';
 import { roundUsers } from '../db/schema/rounds';
+import { removeSavedMail } from '../mail/mailer';
 import type { RoundsTransaction } from '../rounds/store';
 import type { Services } from '../services';
 import { endSessions } from './sessions';
@@ -48,7 +49,8 @@ async function leaveRounds({ roundsOf, edit, draft }: RoundsTransaction, userId:
 }
 
 /** Placeholders that the user added stay. Those that they claimed hold their number, so they go too. */
-export async function deleteAccount({ rounds, bus }: Services, userId: string): Promise<void> {
+export async function deleteAccount({ db, rounds, bus, config }: Services, userId: string): Promise<void> {
+  await removeSavedMail(config, (await accountOf(db, userId)).email ?? '');
   const ended = await rounds.transaction(async (scope) => {
     const { tx } = scope;
     const claimed = await tx.select({ id: users.id }).from(users).where(eq(users.claimedBy, userId));

@@ -1,12 +1,11 @@
 // Turns the server's news into alerts. It draws nothing, and is mounted once, beside the screens.
-import { seatOf } from '@carryover/core/round/access';
 import { useQueryClient } from '@tanstack/react-query';
 import { type Href, router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { CLAIMS_KEY } from '@/lib/api/accounts';
+import { CLAIMS_KEY, STATS_KEY } from '@/lib/api/accounts';
 import { LocalPushGateway } from '@/lib/push/localGateway';
-import { betMessages, noticeMessages } from '@/lib/push/messages';
+import { noticeMessages, roundMessages } from '@/lib/push/messages';
 import { notifier } from '@/lib/push/notifier';
 import { onNotice, onRoundEvent } from '@/lib/round/actions';
 import { useOpenRounds } from '@/lib/round/useOpenRounds';
@@ -31,11 +30,12 @@ export function Alerts(): null {
     const subscriptions = [
       onNotice((notice) => {
         if (notice.kind === 'claimed') void cache.invalidateQueries({ queryKey: CLAIMS_KEY });
+        if (notice.kind === 'finished') void cache.invalidateQueries({ queryKey: STATS_KEY });
         for (const message of noticeMessages(notice)) gateway.fire(message);
       }),
       onRoundEvent(({ before, after }) => {
-        const seat = seatOf(after, actorIn(client.sessions.current, after.id) ?? '');
-        for (const message of seat ? betMessages(before, after, seat.playerId) : []) gateway.fire(message);
+        const actorId = actorIn(client.sessions.current, after.id) ?? '';
+        for (const message of roundMessages(before, after, actorId)) gateway.fire(message);
       }),
       notifier.onTap((target) => router.navigate(target as Href)),
     ];

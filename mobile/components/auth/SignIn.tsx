@@ -2,6 +2,7 @@
 import { parseCurrentPassword } from '@carryover/core/accounts/fields';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Image, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Text } from '@/components/ui/Text';
@@ -26,9 +27,12 @@ export function SignIn(): ReactElement {
     <AuthScreen
       title="Sign in"
       masthead={
-        <Text variant="display" tone="accent" heading={1}>
-          Carryover
-        </Text>
+        <>
+          <Image aria-hidden alt="" source={require('@/assets/icon.png')} style={styles.mark} />
+          <Text variant="display" tone="accent" heading={1}>
+            Carryover
+          </Text>
+        </>
       }
       lead="The scorecard that works out the bets"
       links={
@@ -64,3 +68,5 @@ export function SignIn(): ReactElement {
     </AuthScreen>
   );
 }
+
+const styles = StyleSheet.create({ mark: { width: 72, height: 72, borderRadius: 16 } });

@@ -12,6 +12,7 @@ import { nextPath } from './nextPath';
 import { SubmitButton } from './SubmitButton';
 import { useLeaveWhenSignedIn } from './useLeaveWhenSignedIn';
 import { useServerForm } from './useServerForm';
+import { WithoutAccount } from './WithoutAccount';
 
 export function SignUp(): ReactElement {
   const params = useLocalSearchParams<{ next?: string; name?: string; invite?: string }>();
@@ -30,11 +31,14 @@ export function SignUp(): ReactElement {
     <AuthScreen
       title="Create your account"
       links={
-        <Button
-          variant="link"
-          title="I already have an account"
-          onPress={() => router.replace({ pathname: '/sign-in', params })}
-        />
+        <>
+          <Button
+            variant="link"
+            title="I already have an account"
+            onPress={() => router.replace({ pathname: '/sign-in', params })}
+          />
+          {next !== '/' && <WithoutAccount next={next} />}
+        </>
       }
     >
       <FormField

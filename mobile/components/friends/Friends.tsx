@@ -24,7 +24,10 @@ export function Friends(): ReactElement {
     const phone = checked(parseLocalPhone(typed.phone));
     setFriend({ name: typed.name.trim(), phone, ...(await accountsApi.lookup(phone)) });
   });
-  const close = (): void => setFriend(null);
+  function close(): void {
+    setFriend(null);
+    form.reset();
+  }
   return (
     <Screen title="Friends" header="tab">
       <ContactSearch onPick={setFriend} />

@@ -8,7 +8,7 @@ import { AmountRow } from '@/components/money/AmountRow';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Loading, Retry } from '@/components/ui/States';
-import { accountsApi } from '@/lib/api/accounts';
+import { accountsApi, STATS_KEY } from '@/lib/api/accounts';
 import { problemOf } from '@/lib/api/errors';
 import { dayOf } from '@/lib/dates';
 
@@ -21,7 +21,7 @@ export interface Figure {
 export function RoundsBehind({ figure, onClose }: { figure: Figure; onClose: () => void }): ReactElement {
   const { title, cents, filter } = figure;
   const pages = useInfiniteQuery({
-    queryKey: ['stats', 'rounds', filter],
+    queryKey: [...STATS_KEY, 'rounds', filter],
     queryFn: ({ pageParam }) => accountsApi.results(filter, pageParam),
     initialPageParam: 0,
     getNextPageParam: ({ nextOffset }) => nextOffset,

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Empty, Loading, Retry } from '@/components/ui/States';
-import { accountsApi } from '@/lib/api/accounts';
+import { accountsApi, STATS_KEY } from '@/lib/api/accounts';
 import { problemOf } from '@/lib/api/errors';
 import { useFreshQuery } from '@/lib/api/useFreshQuery';
 import { type Figure, RoundsBehind } from './RoundsBehind';
@@ -64,7 +64,7 @@ function Lifetime({ stats }: { stats: StatsReply }): ReactElement {
 }
 
 export function Stats(): ReactElement {
-  const { data, error, isPending, isFetching, refetch } = useFreshQuery(['stats'], accountsApi.stats);
+  const { data, error, isPending, isFetching, refetch } = useFreshQuery(STATS_KEY, accountsApi.stats);
   return (
     <Screen title="Stats" header="tab">
       {error && <Retry message={problemOf(error).message} busy={isFetching} onRetry={refetch} />}

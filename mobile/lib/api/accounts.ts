@@ -17,6 +17,7 @@ import type { ResultFilter, ResultsReply, StatsReply } from '@carryover/core/pro
 import { request } from './request';
 
 export const CLAIMS_KEY = ['claims'];
+export const STATS_KEY = ['stats'];
 
 const anonymously = <Reply>(path: string, body: object): Promise<Reply> =>
   request('POST', path, { body, anonymous: true });

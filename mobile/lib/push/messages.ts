@@ -4,6 +4,7 @@ import { AUTOMATIC } from '@carryover/core/games/nassau';
 import { allPresses, type StandingPress } from '@carryover/core/games/presses';
 import { formatMoney } from '@carryover/core/money/format';
 import type { Notice } from '@carryover/core/protocol/socket';
+import { seatOf } from '@carryover/core/round/access';
 import { shortNames } from '@carryover/core/round/names';
 import type { Round } from '@carryover/core/round/round';
 import type { PushMessage } from './types';
@@ -66,13 +67,16 @@ function cubeOffers(before: Round, after: Round, playerId: string): string[] {
     });
 }
 
-/** Presses in this player's bets, and doubles that their side must answer. */
-export function betMessages(before: Round, after: Round, playerId: string): PushMessage[] {
-  const path = `/round/${after.id}/score`;
-  return [...newPresses(before, after, playerId), ...cubeOffers(before, after, playerId)].map((body) => ({
-    title: after.courseName,
-    body,
-    path,
-    seenUnder: path,
-  }));
+/** Presses in this actor's bets, doubles that they must answer and, as guests get no notices, a guest's finish. */
+export function roundMessages(before: Round, after: Round, actorId: string): PushMessage[] {
+  const seat = seatOf(after, actorId);
+  if (!seat) return [];
+  const { id: roundId, courseName } = after;
+  if (after.status === 'finished') {
+    const isNews = before.status !== 'finished' && seat.userId !== actorId;
+    return isNews ? noticeMessages({ kind: 'finished', roundId, courseName }) : [];
+  }
+  const path = `/round/${roundId}/score`;
+  const bodies = [...newPresses(before, after, seat.playerId), ...cubeOffers(before, after, seat.playerId)];
+  return bodies.map((body) => ({ title: courseName, body, path, seenUnder: path }));
 }

@@ -1,0 +1,47 @@
+import { expect, test } from 'vitest';
+import { game, ORGANIZER, Table } from '../../../core/test/table';
+import { roundMessages } from './messages';
+
+/** What A, who has an account, and the guests B and C are each told of something that happens. */
+function alertsFor(table: Table, happen: () => void) {
+  const before = table.round;
+  happen();
+  return [ORGANIZER, 'phone-B', 'phone-C'].map((actorId) =>
+    roundMessages(before, table.round, actorId)
+      .map(({ body }) => body)
+      .join(),
+  );
+}
+
+function tableWith(...games: ReturnType<typeof game>[]) {
+  const table = new Table('ABC', games);
+  table.take('B');
+  table.take('C');
+  return table;
+}
+
+test('a press, manual or automatic, alerts the players in that bet, once', () => {
+  const table = tableWith(game('nassau', 'A v B', { options: { autoPress: true } }));
+  expect(alertsFor(table, () => table.play(1, { A: 4, B: 5 }))).toEqual(['', '', '']);
+  const automatic = 'An automatic press starts on hole 3';
+  expect(alertsFor(table, () => table.play(2, { A: 4, B: 5 }))).toEqual([automatic, automatic, '']);
+  expect(alertsFor(table, () => table.play(3, { A: 4, B: 5 }))).toEqual(['', '', '']);
+  const press = () =>
+    table.must('phone-C', { type: 'press.add', gameId: 'nassau', startHole: 4, initiatedBy: 'B' });
+  expect(alertsFor(table, press)).toEqual(['B pressed from hole 4', 'B pressed from hole 4', '']);
+});
+
+test('a double alerts only the side that must answer it', () => {
+  const table = tableWith(game('cube', 'A v B'));
+  const call = (place: number, action: 'double' | 'accept', byPlayer: string) => () =>
+    table.must('phone-C', { type: 'cube.call', gameId: 'cube', hole: 1, place, action, byPlayer });
+  expect(alertsFor(table, call(0, 'double', 'A'))).toEqual(['', 'A doubled the Cube to $10 on hole 1', '']);
+  expect(alertsFor(table, call(1, 'accept', 'B'))).toEqual(['', '', '']);
+  expect(alertsFor(table, call(2, 'double', 'B'))).toEqual(['B doubled the Cube to $20 on hole 1', '', '']);
+});
+
+test('the finish alerts guests here, and leaves accounts to the server’s notice', () => {
+  const table = tableWith();
+  const over = 'The round is over. See who pays whom.';
+  expect(alertsFor(table, () => table.must(ORGANIZER, { type: 'round.finish' }))).toEqual(['', over, over]);
+});

@@ -1,9 +1,10 @@
 // Editing an account, and deleting one.
 import type { Profile, ProfileEdit } from '@carryover/core/protocol/accounts';
 import type { Round, SeatLink } from '@carryover/core/round/round';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { Db } from '../db/database';
 import { sessions, users } from '../db/schema/accounts';
-import { roundUsers } from '../db/schema/rounds';
+import { roundChanges, roundUsers } from '../db/schema/rounds';
 import { removeSavedMail } from '../mail/mailer';
 import type { RoundsTransaction } from '../rounds/store';
 import type { Services } from '../services';
@@ -37,10 +38,19 @@ function heirIn({ players }: Round): string | undefined {
   return account?.userId ?? players.find(({ holderId }) => holderId !== null)?.holderId ?? undefined;
 }
 
+/** A refusal is kept for a phone that asks again, and its sentence may name a player. */
+async function forgetRefusalWords(tx: Db, roundId: string): Promise<void> {
+  await tx
+    .update(roundChanges)
+    .set({ error: sql`json_build_object('key', error->>'key', 'message', 'That change did not count')` })
+    .where(and(eq(roundChanges.roundId, roundId), eq(roundChanges.status, 'refused')));
+}
+
 /** Their seats keep their scores and money, so everyone else's history still sums to zero. */
-async function leaveRounds({ roundsOf, edit, draft }: RoundsTransaction, userId: string): Promise<void> {
+async function leaveRounds({ tx, roundsOf, edit, draft }: RoundsTransaction, userId: string): Promise<void> {
   for (const { id } of await roundsOf(userId)) {
     const round = await edit(id, userId, { type: 'seat.relink', fromUserId: userId, to: FORMER_PLAYER });
+    await forgetRefusalWords(tx, id);
     if (round.organizerId !== userId) continue;
     const heir = heirIn(round);
     if (heir !== undefined) await edit(id, userId, { type: 'organizer.set', actorId: heir });

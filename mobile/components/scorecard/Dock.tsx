@@ -3,26 +3,42 @@ import { strokeDots } from '@carryover/core/games/dots';
 import { seatById } from '@carryover/core/round/access';
 import { parOf, strokesOn } from '@carryover/core/round/holes';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { keyStakes } from '@/lib/scoring/keyStakes';
-import { lineupOn, whose } from '@/lib/scoring/naming';
+import { lineupOn, voiceOf, whose } from '@/lib/scoring/naming';
 import { gamesIn } from '@/lib/scoring/news';
 import { noticeAt } from '@/lib/scoring/notice';
 import { offersAt } from '@/lib/scoring/offers';
 import { mayScore } from '@/lib/scoring/places';
+import type { Scorekeeper, Scoring } from '@/lib/scoring/scorekeeper';
 import { subjectOf } from '@/lib/scoring/steps';
 import { space } from '@/lib/theme';
 import { BetBar } from './BetBar';
 import { confirmPickUp } from './confirmPickUp';
-import type { PartProps } from './HoleView';
 import { Keypad } from './Keypad';
 import { NoticeLine } from './NoticeLine';
 import { OnwardPanel } from './OnwardPanel';
 
-export function Dock({ keeper, scoring, voice, editable, onOpenHole }: PartProps): ReactElement {
+export interface DockProps {
+  keeper: Scorekeeper;
+  /** May be a frame old, so a key acts through the keeper and never on this. */
+  scoring: Scoring;
+  onOpenHole: (hole: number) => void;
+}
+
+function pickUp(keeper: Scorekeeper): void {
+  const { round, cursor } = keeper.state.get();
+  const { playerId, hole } = cursor;
+  if (playerId !== null)
+    confirmPickUp(round, { playerId, hole }, (warned) => keeper.pickUp({ playerId, hole }, warned));
+}
+
+export const Dock = memo(function Dock({ keeper, scoring, onOpenHole }: DockProps): ReactElement {
   const { round, cursor, steps } = scoring;
   const { foursome, hole, playerId } = cursor;
+  const voice = voiceOf(round, keeper.actorId);
+  const editable = mayScore(round, keeper.actorId, foursome);
   const step = steps.at(-1);
   const subject = step && seatById(round, subjectOf(step).playerId);
   const canUndo = subject !== undefined && mayScore(round, keeper.actorId, subject.foursome);
@@ -53,15 +69,13 @@ export function Dock({ keeper, scoring, voice, editable, onOpenHole }: PartProps
           stakeOf={keyStakes(round, cursor)}
           onEnter={keeper.enter}
           onClear={keeper.clear}
-          onPickUp={() =>
-            confirmPickUp(round, { playerId, hole }, (warned) => keeper.pickUp({ playerId, hole }, warned))
-          }
+          onPickUp={() => pickUp(keeper)}
         />
       ) : (
         <OnwardPanel round={round} place={cursor} keeper={keeper} />
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ dock: { paddingHorizontal: space.md, paddingBottom: 6 } });

@@ -2,36 +2,31 @@
 import type { Voice } from '@carryover/core/games/voice';
 import { seatsIn } from '@carryover/core/round/access';
 import { indexOf, parOf, positionOf } from '@carryover/core/round/holes';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { playersOn } from '@/lib/scoring/cursor';
-import { gamesIn } from '@/lib/scoring/news';
-import { alertWords } from '@/lib/scoring/notice';
 import { playerLine } from '@/lib/scoring/playerLines';
-import { rowsWanted, tagsAt } from '@/lib/scoring/ridingTags';
 import type { Scorekeeper, Scoring } from '@/lib/scoring/scorekeeper';
 import { space } from '@/lib/theme';
 import { CardChooser } from './CardChooser';
 import { useIsRoomy } from './dockSize';
-import { Flourish } from './Flourish';
 import { HoleBar } from './HoleBar';
 import { NineSoFar } from './NineSoFar';
 import { openEnding } from './OnwardPanel';
 import { PlayerRow } from './PlayerRow';
-import { RidingLine } from './RidingLine';
 import { Swipeable } from './Swipeable';
 import { useKeyPress } from './useKeyPress';
 
-export interface PartProps {
+interface HoleViewProps {
   keeper: Scorekeeper;
   scoring: Scoring;
   voice: Voice;
   editable: boolean;
-  onOpenHole: (hole: number) => void;
+  bets: ReactNode;
 }
 
-export function HoleView({ keeper, scoring, voice, editable, onOpenHole }: PartProps): ReactElement {
-  const { round, cursor, alert, feat } = scoring;
+export function HoleView({ keeper, scoring, voice, editable, bets }: HoleViewProps): ReactElement {
+  const { round, cursor } = scoring;
   const { foursome, hole } = cursor;
   const { id, status } = round;
   const seats = seatsIn(round, foursome);
@@ -65,17 +60,7 @@ export function HoleView({ keeper, scoring, voice, editable, onOpenHole }: PartP
           onChooseCard={chooseCard}
           onFinish={finish}
         />
-        <View style={isRoomy && styles.riding}>
-          <RidingLine
-            hole={hole}
-            tags={tagsAt(round, cursor, voice)}
-            alert={alert && alertWords(round, alert, voice)}
-            rows={Math.max(2, Math.min(rowsWanted(gamesIn(round, foursome)), isRoomy ? 4 : 2))}
-            onOpen={onOpenHole}
-          />
-          {/* An alert has the same place, and matters more. */}
-          <Flourish card={round} feat={feat} voice={voice} hidden={alert !== null} />
-        </View>
+        {bets}
         <View style={[styles.players, isRoomy && styles.spaced]}>
           {seats.map((seat) => (
             <PlayerRow
@@ -98,5 +83,4 @@ const styles = StyleSheet.create({
   hole: { flexGrow: 1, userSelect: 'none' },
   players: { flexGrow: 1, gap: space.xs },
   spaced: { gap: space.row },
-  riding: { marginVertical: space.xs },
 });

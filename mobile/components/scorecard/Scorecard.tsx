@@ -1,7 +1,7 @@
 // The Scorecard. The keypad is pinned to the foot of the screen, and the rest scrolls only if it must.
 import { seatsIn } from '@carryover/core/round/access';
 import { router, useIsFocused } from 'expo-router';
-import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MoneyStrip } from '@/components/money/MoneyStrip';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -14,6 +14,7 @@ import type { Scorekeeper } from '@/lib/scoring/scorekeeper';
 import { useSignal } from '@/lib/signal';
 import { space } from '@/lib/theme';
 import { Dock } from './Dock';
+import { HoleBets } from './HoleBets';
 import { HoleSheet } from './HoleSheet';
 import { HoleView } from './HoleView';
 import { ThemeSwitch } from './ThemeSwitch';
@@ -42,7 +43,8 @@ function Board({ keeper }: { keeper: Scorekeeper }): ReactElement {
 
   const voice = voiceOf(round, keeper.actorId);
   const editable = mayScore(round, keeper.actorId, cursor.foursome);
-  const parts = { keeper, scoring, voice, editable, onOpenHole: setOpenHole };
+  // The score and the money are drawn first. The words around them follow, and give way to the next tap.
+  const words = { keeper, scoring: useDeferredValue(scoring), onOpenHole: setOpenHole };
   return (
     <>
       <ScrollView
@@ -53,11 +55,11 @@ function Board({ keeper }: { keeper: Scorekeeper }): ReactElement {
       >
         <View style={styles.upper}>
           <MoneyStrip foursome={cursor.foursome} />
-          <HoleView {...parts} />
+          <HoleView {...{ keeper, scoring, voice, editable }} bets={<HoleBets {...words} />} />
         </View>
-        {!isPinned && <Dock {...parts} />}
+        {!isPinned && <Dock {...words} />}
       </ScrollView>
-      {isPinned && <Dock {...parts} />}
+      {isPinned && <Dock {...words} />}
       {openHole !== null && (
         <HoleSheet
           round={round}

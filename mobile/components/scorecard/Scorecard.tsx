@@ -4,6 +4,7 @@ import { router, useIsFocused } from 'expo-router';
 import { memo, type ReactElement, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MoneyStrip } from '@/components/money/MoneyStrip';
+import { ScanBanner } from '@/components/scan/ScanBanner';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -90,7 +91,12 @@ export const Scorecard = memo(function Scorecard(props: ScorecardProps): ReactEl
       title={courseName}
       scroll={false}
       back={!isGuest && { label: 'Home', onPress: () => router.dismissTo('/') }}
-      banner={<SyncBanner roundId={roundId} />}
+      banner={
+        <>
+          <SyncBanner roundId={roundId} />
+          <ScanBanner roundId={roundId} />
+        </>
+      }
       right={
         <>
           <ThemeSwitch />

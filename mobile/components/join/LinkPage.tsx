@@ -8,6 +8,7 @@ import { problemOf } from '@/lib/api/errors';
 import { isFinal } from '@/lib/api/joining';
 import { clearFirstPaint } from '@/lib/links/firstPaint';
 import { type JoinLink, pathOf } from '@/lib/links/joinLink';
+import { fetchLaterScript } from '@/lib/links/laterScript';
 import { roundPath } from '@/lib/links/paths';
 import { useArrival } from '@/lib/links/useArrival';
 import { DeadEnd } from './DeadEnd';
@@ -44,5 +45,6 @@ function Arriving({ link }: { link: JoinLink }): ReactElement {
 /** `link` is null for an address that holds no code. */
 export function LinkPage({ link }: { link: JoinLink | null }): ReactElement {
   useEffect(clearFirstPaint, []);
+  useEffect(fetchLaterScript, []);
   return link ? <Arriving key={pathOf(link)} link={link} /> : <DeadEnd problem={PROBLEMS.codeNotFound} />;
 }

@@ -46,7 +46,7 @@ export function SeatInvitation({ token, invite, seat, unanswered }: SeatInvitati
           <Row
             edge="accent"
             title={name}
-            detail="This seat and its bets are yours."
+            detail="This seat is yours."
             left={<Avatar name={name} />}
             right={<Badge title="You’re in" tone="win" />}
           />

@@ -22,7 +22,7 @@ const QR_SIZE = 148;
 const QR_LABEL = 'QR code to join this round';
 
 const Code = ({ code }: { code: string }): ReactElement => (
-  <Text variant="code" tone="accent" center selectable testID="join-code" maxFontSizeMultiplier={1.15}>
+  <Text variant="code" tone="accent" center selectable testID="join-code" allowFontScaling={false}>
     {code}
   </Text>
 );

@@ -1,2 +1,3 @@
 // The phone app is one bundle, with nothing left to load later.
-export {};
+
+export function fetchLaterScript(): void {}

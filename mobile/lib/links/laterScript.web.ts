@@ -5,10 +5,14 @@ const metro = globalThis as unknown as { __loadBundleAsync(path: string): Promis
 
 const later = document.querySelector('meta[name="later-script"]')?.getAttribute('content');
 
+const load = metro.__loadBundleAsync;
+
 if (later) {
-  const load = metro.__loadBundleAsync;
   // In this order: Metro runs a screen that it finds loaded, and never recovers if its imports are not.
   metro.__loadBundleAsync = (path) => load(later).then(() => load(path));
 }
 
-export {};
+/** Uses the time that a guest spends finding their name. If it fails, the next screen asks again. */
+export function fetchLaterScript(): void {
+  if (later) load(later).catch(() => undefined);
+}

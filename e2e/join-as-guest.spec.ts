@@ -1,0 +1,190 @@
+// A round's link, opened with no app and no account.
+import type { Page } from '@playwright/test';
+import { LAN_HOST } from './support/browser';
+import { button, field } from './support/find';
+import {
+  completeSignIn,
+  completeSignUp,
+  expectInLobbyAs,
+  heading,
+  joinAsGuest,
+  linkTo,
+  lobbyOf,
+  openSeat,
+  seat,
+} from './support/joining';
+import { keyIn } from './support/scorecard';
+import { expect, expectAccessible, screenshots, test } from './support/test';
+
+const SKINS = [{ type: 'skins' as const }];
+
+for (const [where, host] of [
+  ['a secure origin', '127.0.0.1'],
+  ['plain HTTP on a home network', LAN_HOST],
+]) {
+  test(`on ${where}, one tap seats a guest, who scores, comes back and sees the settlement`, async ({
+    api,
+    phone,
+    server,
+  }) => {
+    const ana = await api.signUp('Ana');
+    const round = await api.createRound(ana, { games: SKINS });
+    const page = await phone({ origin: server.url.replace('127.0.0.1', host), path: linkTo(round) });
+    expect(await page.evaluate(() => isSecureContext)).toBe(host !== LAN_HOST);
+
+    await openSeat(page, 'Cy').tap();
+    await keyIn(page, 4, 4, 3, 4);
+    await expect(page.getByTestId('net-Cy')).toHaveText('+$15');
+    await expect.poll(async () => (await api.getRound(ana, round)).scores.Dee[0]).toBe(4);
+
+    await page.goto(linkTo(round));
+    await expect(page.getByTestId('net-Cy')).toHaveText('+$15');
+    await api.finish(ana, round);
+    await expect(page.getByText('Settle outside the app')).toBeVisible();
+    await page.goto(linkTo(round));
+    await expect(page.getByText('Settle outside the app')).toBeVisible();
+  });
+}
+
+test('someone new types a name and is in, and a namesake is steered to the saved seat', async ({
+  api,
+  phone,
+}) => {
+  const ana = await api.signUp('Ana');
+  const players = [ana, { name: 'José Ruiz', handicap: 22 }, { name: 'Dee', handicap: 14 }];
+  const games = [...SKINS, { type: 'nassau' as const, sides: [['Ana'], ['Dee']] as [string[], string[]] }];
+  const round = await api.createRound(ana, { players, games, start: false });
+
+  const eli = await phone({ path: linkTo(round) });
+  await expect(eli.getByText('18 holes · Skins $5 · Nassau $5')).toBeVisible();
+  await expect(openSeat(eli, 'Dee')).toContainText('Group 1 · handicap 14');
+  await expectAccessible(eli);
+  await screenshots(eli, 'link');
+  await button(eli, 'Join as a guest').tap();
+  await expect(eli.getByRole('alert')).toHaveText('Enter a name');
+  await joinAsGuest(eli, ' <b>Eli</b> ');
+  await expectInLobbyAs(eli, '<b>Eli</b>');
+  await expect(seat(eli, 'Eli')).toContainText('No handicap');
+
+  const jose = await phone({ path: linkTo(round) });
+  await field(jose, 'Your name').fill('jose');
+  await screenshots(jose, 'link-steered');
+  await button(jose, 'I’m José Ruiz, group 1').tap();
+  await expectInLobbyAs(jose, 'José Ruiz');
+
+  const joined = await api.getRound(ana, round);
+  expect(joined.players).toHaveLength(4);
+  expect(joined.games[0].playerIds).toEqual(['Ana', 'José Ruiz', 'Dee']);
+});
+
+test('the heading is painted before any script runs, and the page needs no further request', async ({
+  api,
+  phone,
+}) => {
+  const round = await api.createRound(await api.signUp('Ana'), { games: SKINS });
+  const bare = await phone({ path: null });
+  await bare.route('**/*.js', (route) => route.abort());
+  await bare.goto(linkTo(round));
+  await expect(heading(bare, 'Old Mill')).toBeVisible();
+
+  const page = await phone({ path: null });
+  await page.route(/\/codes\/|shared-later|\.ttf/, (route) => route.abort());
+  await page.goto(linkTo(round));
+  await expect(openSeat(page, 'Ben')).toBeVisible();
+  await expect(page.locator('#first-paint')).toHaveCount(0);
+});
+
+for (const [how, again] of [
+  ['Retry', (page) => button(page, 'Retry').tap()],
+  ['a reload', (page) => page.reload()],
+] satisfies [string, (page: Page) => Promise<unknown>][]) {
+  test(`when the reply to a join is lost, ${how} gives the same seat`, async ({ api, phone }) => {
+    const ana = await api.signUp('Ana');
+    const round = await api.createRound(ana, { players: [ana], start: false });
+    const page = await phone({ path: linkTo(round) });
+    await page.route('**/rounds/join', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await joinAsGuest(page, 'Eli');
+    await expect(page.getByRole('alert')).toContainText('Can’t reach the server');
+
+    await again(page);
+    await expectInLobbyAs(page, 'Eli');
+    expect((await api.getRound(ana, round)).players.map(({ name }) => name)).toEqual(['Ana', 'Eli']);
+  });
+}
+
+test('of two people who tap the last open seat at once, one gets it and the other is told', async ({
+  api,
+  phone,
+}) => {
+  const ana = await api.signUp('Ana');
+  const round = await api.createRound(ana, { players: [ana, 'Sam'], start: false });
+  const pages = [await phone({ path: linkTo(round) }), await phone({ path: linkTo(round) })];
+  for (const page of pages) await expect(openSeat(page, 'Sam')).toBeVisible();
+  await Promise.all(pages.map((page) => openSeat(page, 'Sam').tap()));
+
+  const told = (page: Page) => page.getByText('Someone has just taken that seat');
+  for (const page of pages) await expect(told(page).or(seat(page, 'Sam (you)'))).toBeVisible();
+  const [winner, loser] = (await told(pages[0]).isVisible()) ? pages.reverse() : pages;
+  await expectInLobbyAs(winner, 'Sam');
+  await expect(told(loser)).toBeVisible();
+  await expect(openSeat(loser, 'Sam')).toHaveCount(0);
+  await joinAsGuest(loser, 'Sam');
+  await expectInLobbyAs(loser, 'Sam (2)');
+});
+
+test('a link opened signed out leads through sign-up into that round', async ({ api, phone }) => {
+  const ana = await api.signUp('Ana');
+  const round = await api.createRound(ana, { players: [ana], start: false });
+  const page = await phone({ path: linkTo(round) });
+  await button(page, 'Sign in to keep your stats').tap();
+  await button(page, 'Create an account').tap();
+  await completeSignUp(page, 'Gus');
+  await expectInLobbyAs(page, 'Gus');
+  expect((await api.getRound(ana, round)).players[1]).toMatchObject({ name: 'Gus', kind: 'account' });
+});
+
+test('a signed-in player added as a guest finds their name first, and is in their bets once', async ({
+  api,
+  phone,
+}) => {
+  const [ana, sam] = [await api.signUp('Ana'), await api.signUp('Sam Snead')];
+  const round = await api.createRound(ana, { players: [ana, 'Ben', 'Sam'], games: SKINS, start: false });
+  const page = await phone({ path: linkTo(round) });
+  await button(page, 'Sign in to keep your stats').tap();
+  await completeSignIn(page, sam.email);
+  await expect(button(page, 'Join as a new player')).toBeVisible();
+  await expect(page.getByRole('button', { name: ', Group 1' }).first()).toContainText('Sam');
+  await openSeat(page, 'Sam').tap();
+  await expectInLobbyAs(page, 'Sam Snead');
+
+  const { players, games } = await api.getRound(ana, round);
+  expect(players.map(({ userId }) => userId)).toEqual([ana.id, null, sam.id]);
+  expect(games[0].playerIds).toContain('Sam');
+});
+
+test('a guest who signs up during the round keeps the seat and its scores', async ({ api, phone }) => {
+  const ana = await api.signUp('Ana');
+  const round = await api.createRound(ana, { games: SKINS });
+  const page = await phone({ path: linkTo(round) });
+  await openSeat(page, 'Ben').tap();
+  await keyIn(page, 4, 3, 4, 4);
+
+  await button(page, 'Round menu').tap();
+  await page.getByRole('button', { name: /^Sign up/ }).tap();
+  await expect(field(page, 'Name')).toHaveValue('Ben');
+  await completeSignUp(page);
+  await expect(page.getByTestId('net-Ben').filter({ visible: true })).toHaveText('+$15');
+  await keyIn(page, 4, 3, 4, 4);
+
+  await expect.poll(async () => (await api.getRound(ana, round)).scores.Ben.slice(0, 2)).toEqual([3, 3]);
+  expect((await api.getRound(ana, round)).players[1]).toMatchObject({ playerId: 'Ben', kind: 'account' });
+});
+
+test('a guest’s pass opens no other round, and no Home', async ({ api, phone }) => {
+  const ana = await api.signUp('Ana');
+  const [round, other] = [await api.createRound(ana), await api.createRound(ana)];
+  const page = await phone({ guest: await api.join(null, round, { playerId: 'Ben' }), path: lobbyOf(other) });
+  await expect(field(page, 'Password')).toBeVisible();
+  await page.goto('/my-stats');
+  await expect(field(page, 'Password')).toBeVisible();
+});

@@ -1,0 +1,45 @@
+// Steps and sights that the joining tests share.
+import { randomUUID } from 'node:crypto';
+import type { Round } from '@carryover/core/round/round';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { newPhoneNumber, PASSWORD } from './api';
+import { button, field } from './find';
+
+export const lobbyOf = (round: Round): string => `/round/${round.id}/lobby`;
+
+export const linkTo = (round: Round): string => `/join/${round.joinCode}`;
+
+/** A player's card in the lobby or on the players screen. */
+export const seat = (page: Page, name: string): Locator =>
+  page.getByTestId('seat').filter({ hasText: name, visible: true });
+
+/** A name among a link's open seats. */
+export const openSeat = (page: Page, name: string): Locator =>
+  page.getByRole('button', { name: `${name}, Group` });
+
+export const heading = (page: Page, name: string): Locator =>
+  page.getByRole('heading', { name, exact: true });
+
+export const expectInLobbyAs = (page: Page, name: string): Promise<void> =>
+  expect(seat(page, `${name} (you)`)).toContainText('Joined');
+
+export async function joinAsGuest(page: Page, name: string): Promise<void> {
+  await field(page, 'Your name').fill(name);
+  await button(page, 'Join as a guest').tap();
+}
+
+/** Leaves the name as it is unless given one. */
+export async function completeSignUp(page: Page, name?: string, phone = newPhoneNumber()): Promise<void> {
+  if (name) await field(page, 'Name').fill(name);
+  await field(page, 'Phone').fill(phone);
+  await field(page, 'Email').fill(`${randomUUID()}@example.com`);
+  await field(page, 'Home club').fill('Old Mill');
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Create account').tap();
+}
+
+export async function completeSignIn(page: Page, email: string): Promise<void> {
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Sign in').tap();
+}

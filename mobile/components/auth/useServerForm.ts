@@ -19,7 +19,7 @@ export interface Submission {
 
 export function useServerForm<Values extends FieldValues>(
   defaultValues: Values,
-  send: (values: Values) => Promise<unknown>,
+  send: (values: Values, form: UseFormReturn<Values>) => Promise<unknown>,
 ): UseFormReturn<Values> & Submission {
   const form = useForm<Values>({ defaultValues: defaultValues as DefaultValues<Values> });
   const [failure, setFailure] = useState<Submission['failure']>(null);
@@ -28,7 +28,7 @@ export function useServerForm<Values extends FieldValues>(
   async function sendChecked(values: Values): Promise<void> {
     setFailure(null);
     try {
-      await send(values);
+      await send(values, form);
     } catch (error) {
       const { field, message } = problemOf(error);
       if (field !== undefined && field in defaultValues) {

@@ -8,6 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { ErrorText } from '@/components/ui/States';
 import { accountsApi } from '@/lib/api/accounts';
 import { problemOf } from '@/lib/api/errors';
+import { scans } from '@/lib/scan/scans';
 import { forgetAccount, signOut } from '@/lib/session/actions';
 import { useUnsentCount } from '@/lib/session/useSession';
 import { toast } from '@/lib/toast';
@@ -17,7 +18,7 @@ export function Leaving({ userId }: { userId: string }): ReactElement {
   const deletion = useMutation({
     mutationFn: accountsApi.deleteAccount,
     async onSuccess() {
-      await forgetAccount(userId);
+      await Promise.all([forgetAccount(userId), scans.forget(userId)]);
       toast('Your account is deleted');
     },
   });

@@ -23,13 +23,13 @@ const asTyped = ({
 });
 
 export function ProfileForm({ user }: { user: Profile }): ReactElement {
-  const form = useServerForm(asTyped(user), async (typed): Promise<void> => {
+  const form = useServerForm(asTyped(user), async (typed, sent) => {
     const saved = await accountsApi.editProfile({
       ...typed,
       handicap: checked(parseExactHandicap(typed.handicap)),
     });
     setProfile(saved.user);
-    form.reset(asTyped(saved.user));
+    sent.reset(asTyped(saved.user));
     toast('Profile saved');
   });
   const { control, setFocus, reset } = form;

@@ -161,3 +161,21 @@ test('a finger scrolls the sheet, and pulling it down or tapping above it closes
   await drag(90, 600);
   await expect(sheet).toBeHidden();
 });
+
+test('an amount on Home opens a finished round that this phone has never held', async ({ api, phone }) => {
+  const ana = await api.signUp('Ana');
+  const round = await api.createRound(ana, { games: [{ type: 'skins', options: { carryover: true } }] });
+  await api.score(ana, round, SCORES);
+  await api.finish(ana, round);
+  const page = await phone({ user: ana });
+  const sheet = sheetOf(page);
+
+  await page.route(`**/rounds/${round.id}{,/open}`, (route) => route.abort());
+  await page.getByRole('button', { name: 'Old Mill: you +$60, show breakdown' }).tap();
+  await expect(sheet).toContainText('This round is not on this phone');
+  await sheet.getByRole('button', { name: 'Retry' }).tap();
+  await page.unrouteAll();
+
+  await expect(sheet.getByTestId('breakdown-total')).toHaveText('+$60');
+  await expect(sheet.getByRole('row', { name: /^Hole 6/ })).toContainText('No score for Cy');
+});

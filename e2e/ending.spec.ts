@@ -1,5 +1,6 @@
 import { button } from './support/find';
 import { paymentsOn, sheetOf, sumOf } from './support/money';
+import { loseSignal, regainSignal } from './support/offline';
 import { keyIn, scorecardPath } from './support/scorecard';
 import { expect, expectAccessible, screenshots, test } from './support/test';
 
@@ -124,11 +125,10 @@ test('with no signal the money so far still shows, and ending sends the queue fi
   const ana = await api.signUp('Ana');
   const round = await api.createRound(ana, { holes: 9, players: [ana, 'Ben'], games: [{ type: 'skins' }] });
   await api.score(ana, round, { Ana: pars(8), Ben: pars(8) });
-  const page = await phone({ user: ana, path: scorecardPath(round), context: { serviceWorkers: 'allow' } });
+  const page = await phone({ user: ana, path: scorecardPath(round) });
   await expect(page.getByTestId('hole')).toHaveText('Hole 9');
-  await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 });
 
-  await page.context().setOffline(true);
+  await loseSignal(page);
   await keyIn(page, 3, 4);
   await button(page, 'End round').tap();
   await expect.poll(() => paymentsOn(page)).toEqual(['Ben pays Ana $5']);
@@ -139,7 +139,7 @@ test('with no signal the money so far still shows, and ending sends the queue fi
   await expect(page.getByText('Can’t reach the server')).toBeVisible();
   await screenshots(page, 'end-offline');
 
-  await page.context().setOffline(false);
+  await regainSignal(page);
   await button(page, 'Retry').tap();
   await expect(page.getByTestId('result')).toContainText('+$5');
   expect((await api.getRound(ana, round)).settlement?.nets).toEqual({ Ana: 500, Ben: -500 });

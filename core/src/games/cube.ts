@@ -133,7 +133,7 @@ export const cube: GameRules = {
     const sides = pickedSides(gameCard.game);
     const hole = cubeHoles(gameCard, sides)[position];
     if (hole.winner === null) return sidesResult(gameCard, sides, position, voice);
-    return `${doing(gameCard, voice, sides[hole.winner], 'take', 'you')} the ${worth(gameCard, hole)} Cube`;
+    return `${doing(gameCard, voice, sides[hole.winner], 'take')} the ${worth(gameCard, hole)} Cube`;
   },
   sidesOn: ({ game }) => pickedSides(game),
 };

@@ -54,3 +54,6 @@ export const hasScored = (card: Card, player: Player, hole: number): boolean =>
 
 export const isInAt = ({ card, players, holes }: GameCard, place: number, position: number): boolean =>
   isInOn(card, players[place], holes[position]);
+
+export const idsAt = (game: Game, places: readonly number[]): string[] =>
+  places.map((place) => game.playerIds[place]);

@@ -1,15 +1,14 @@
 // What the Scorecard asks about one hole: who partners whom, and whether a score would win it.
 import type { Card, Game, Strokes } from '../round/card';
 import { positionOf, slotOf } from '../round/holes';
-import { countIn } from './gameCard';
+import { countIn, idsAt } from './gameCard';
 import { gameCardOf, gameCardsOf, GAMES } from './index';
 
 /** Null for a game in which everyone plays for themselves. */
 export function sidesOn(card: Card, game: Game, hole: number): [string[], string[]] | null {
   const gameCard = gameCardOf(card, game);
   const sides = gameCard && GAMES[game.type].sidesOn?.(gameCard, positionOf(card, hole));
-  const idsOf = (places: readonly number[]): string[] => places.map((place) => game.playerIds[place]);
-  return sides ? [idsOf(sides[0]), idsOf(sides[1])] : null;
+  return sides ? [idsAt(game, sides[0]), idsAt(game, sides[1])] : null;
 }
 
 export function supposing(card: Card, playerId: string, hole: number, strokes: Strokes): Card {

@@ -49,9 +49,7 @@ export function sidesHoleResult(
 export function sidesResult(gameCard: GameCard, sides: Sides, position: number, voice: Voice): string | null {
   const outcome = holeOutcomes(gameCard, sides)[position];
   if (outcome === null) return null;
-  return outcome === 0
-    ? 'halved'
-    : `${doing(gameCard, voice, sides[sideAhead(outcome)], 'win', 'you')} the hole`;
+  return outcome === 0 ? 'halved' : `${doing(gameCard, voice, sides[sideAhead(outcome)], 'win')} the hole`;
 }
 
 /** Where a match stands after a position: "you 2 down", "Ana 1 up", "level". */

@@ -2,7 +2,7 @@
 import type { Card, Press } from '../round/card';
 import { positionOf } from '../round/holes';
 import { gameCardsOf } from './index';
-import { lastScored, type GameCard } from './gameCard';
+import { idsAt, lastScored, type GameCard } from './gameCard';
 import { leadOf } from './match';
 import { AUTOMATIC, canStartPress, nassauBets, type Segment } from './nassau';
 import { bothSidesIn, otherSide, sideAhead } from './sides';
@@ -55,7 +55,7 @@ function offerIn(gameCard: GameCard): PressOffer | null {
   );
   const lead = newest ? leadOf(newest) : 0;
   if (!newest || lead === 0 || !bothSidesIn(gameCard, newest.sides, next)) return null;
-  const playerIds = newest.sides[otherSide(sideAhead(lead))].map((place) => game.playerIds[place]);
+  const playerIds = idsAt(game, newest.sides[otherSide(sideAhead(lead))]);
   return { gameId: game.id, startHole: holes[next], playerIds, down: Math.abs(lead) };
 }
 

@@ -102,7 +102,7 @@ export const skins: GameRules = {
   result(gameCard, position, voice) {
     const { skins, scores, winner } = skinsHoles(gameCard)[position];
     if (scores === null) return null;
-    if (winner !== null) return `${doing(gameCard, voice, [winner], 'win', 'you')} ${countOf(skins, 'skin')}`;
+    if (winner !== null) return `${doing(gameCard, voice, [winner], 'win')} ${countOf(skins, 'skin')}`;
     if (!gameCard.game.options.carryover) return 'no skin';
     if (position === gameCard.holes.length - 1) return `${countOf(skins, 'skin')} void`;
     return skins === 1 ? 'skin carries' : `${skins} skins carry`;

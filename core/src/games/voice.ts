@@ -1,7 +1,7 @@
 // Who is reading, so that the games can say "you" and call everyone else by a short name.
 import type { Card } from '../round/card';
 import { shortNames } from '../round/names';
-import type { GameCard } from './gameCard';
+import { idsAt, type GameCard } from './gameCard';
 
 export interface Voice {
   viewerId: string | null;
@@ -29,21 +29,28 @@ export const nameAt = ({ game }: GameCard, voice: Voice, place: number, you: You
 export const viewerPlace = ({ game }: GameCard, { viewerId }: Voice): number =>
   viewerId === null ? -1 : game.playerIds.indexOf(viewerId);
 
+/** "Your", "Sam's" */
+export const whose = (voice: Voice, playerId: string): string =>
+  playerId === voice.viewerId ? 'Your' : `${nameOf(voice, playerId, 'You')}'s`;
+
 /** "You & Cy", with the reader first. */
-export function teamName(gameCard: GameCard, voice: Voice, places: readonly number[], you: You): string {
-  const viewer = viewerPlace(gameCard, voice);
-  const ordered = places.includes(viewer) ? [viewer, ...places.filter((place) => place !== viewer)] : places;
-  return ordered.map((place) => nameAt(gameCard, voice, place, you)).join(' & ');
+export const sideName = (voice: Voice, playerIds: readonly string[], you: You = 'You'): string =>
+  [...playerIds]
+    .sort((one, other) => Number(other === voice.viewerId) - Number(one === voice.viewerId))
+    .map((playerId) => nameOf(voice, playerId, you))
+    .join(' & ');
+
+/** "You press", "Ben presses", "Ben & Dee press". */
+export function sideDoes(voice: Voice, playerIds: readonly string[], verb: string, you: You = 'You'): string {
+  const isOneOther = playerIds.length === 1 && playerIds[0] !== voice.viewerId;
+  const ending = verb.endsWith('s') ? 'es' : 's';
+  return `${sideName(voice, playerIds, you)} ${verb}${isOneOther ? ending : ''}`;
 }
 
-/** "You win", "Ana wins", "Ana & Ben win". */
-export function doing(
-  gameCard: GameCard,
-  voice: Voice,
-  places: readonly number[],
-  verb: string,
-  you: You,
-): string {
-  const isOneOther = places.length === 1 && places[0] !== viewerPlace(gameCard, voice);
-  return `${teamName(gameCard, voice, places, you)} ${verb}${isOneOther ? 's' : ''}`;
-}
+/** `sideName`, for places in a game. */
+export const teamName = (gameCard: GameCard, voice: Voice, places: readonly number[], you: You): string =>
+  sideName(voice, idsAt(gameCard.game, places), you);
+
+/** `sideDoes`, for places in a game and inside a sentence. */
+export const doing = (gameCard: GameCard, voice: Voice, places: readonly number[], verb: string): string =>
+  sideDoes(voice, idsAt(gameCard.game, places), verb, 'you');

@@ -41,15 +41,18 @@ function place(nines: Nine[], wanted: (1 | 10)[]): PlacedNine[] {
     return matches.map((nine, index) => ({ ...nine, firstHole: wanted[index], numbered: true }));
   const chosen = fullest.slice(0, wanted.length).sort(readingOrder);
   // The same nine's numbers may be printed twice, once above each pair of players.
-  const isSecondNine =
+  const isSideBySide =
     chosen.length === 2 && Math.abs(bearing(chosen[0].grid, chosen[1].grid.anchor).along) > NINE / 2;
   return chosen.map((nine, index) => {
     const firstHole =
       chosen.length === 1 && nine.firstHole !== null && wanted.includes(nine.firstHole)
         ? nine.firstHole
         : wanted[index];
-    const impliedByOther = isSecondNine && chosen[1 - index].firstHole === wanted[1 - index];
-    return { ...nine, firstHole, numbered: nine.firstHole === firstHole || impliedByOther };
+    return {
+      ...nine,
+      firstHole,
+      numbered: nine.firstHole === firstHole || (isSideBySide && chosen[0].firstHole !== 10),
+    };
   });
 }
 
@@ -61,13 +64,13 @@ export async function findNines(
 ): Promise<PlacedNine[]> {
   const wanted = ([1, 10] as const).filter((hole) => holeNumbers(layout).includes(hole));
   const search = searchForAnchors(photo, likeness, recognize);
-  const holeRows = (await search.holeRows()).slice(0, MAX_NINES);
+  const holeRows = (await search.holeRows(wanted)).slice(0, MAX_NINES);
   const nines: Nine[] = [];
   for (const anchor of holeRows) nines.push(await readNine(fitGrid(photo, anchor, holeRows), recognize));
 
   const isNew = (anchor: Anchor): boolean =>
     nines.every(({ grid }) => Math.abs(bearing(grid, anchor).along) > NINE - 1);
-  if (nines.length < wanted.length)
+  if (nines.filter((nine) => scoresOn(nine) > 0).length < wanted.length)
     for (const anchor of await search.parRows(isNew))
       if (isNew(anchor)) nines.push(await readNine(fitGrid(photo, anchor, []), recognize));
 

@@ -1,20 +1,21 @@
 // Reads the rows of one nine, and tells its pars and players from its yardages, stroke indexes and notes.
 import { LIMITS } from '@carryover/core/round/limits';
-import { isLegible, likeliest, lookAt, VIEWS, type Look } from './cells/figures';
+import { legibleCount, likeliestAt, lookAt, VIEWS, type Look } from './cells/figures';
 import { glyphsOf, type Glyph } from './cells/glyphs';
 import { bandBetween } from './cells/ink';
 import type { Grid } from './grid/grid';
 import { heightBetween, type Span } from './grid/rows';
 import { NINE } from './grid/runs';
 import { centreOf, heightOf, widthOf, type Box } from './image/raster';
-import { mean, median, sum } from './numbers';
+import { mean, median, range, sum } from './numbers';
 import type { Recognizer } from './text/recognizer';
 
 /** A row whose figures could be scores. */
 export interface Line {
   span: Span;
   glyphs: (Glyph | null)[];
-  look: Look;
+  /** By the first one or two of `VIEWS`. */
+  looks: Look[];
   /** The likeliest number in each hole's cell, or NaN. */
   numbers: number[];
   /** Its figures are too even to be handwriting. */
@@ -28,17 +29,17 @@ export interface Nine {
 }
 
 const SMALLEST_FIGURE = 11;
+/** Anything rougher is a picture, or the seat that the card lies on. */
+const ROUGHEST_PAPER = 0.09;
 
 /** Print sits in the same place in every cell, at the same height. */
-export function unevenness(boxes: Box[]): number {
+function unevenness(boxes: Box[]): number {
   const steps = (measure: (box: Box) => number): number =>
     median(boxes.slice(1).map((box, index) => Math.abs(measure(box) - measure(boxes[index]))));
   return steps(heightOf) + steps((box) => centreOf(box).y) + steps((box) => centreOf(box).x) / 2;
 }
 
-/** About how many of its holes hold a number. */
-export const writtenCount = (line: Line): number =>
-  sum(line.look.holes.map((odds) => Math.min(1, 2 * sum(odds ?? []))));
+export const writtenCount = (line: Line): number => legibleCount(line.looks);
 
 export const couldBePars = ({ numbers }: Line): boolean =>
   numbers.filter((par) => par >= LIMITS.minPar && par <= LIMITS.maxPar).length >= NINE - 2 &&
@@ -55,16 +56,27 @@ function couldBeScores(line: Line): boolean {
 
 async function readLine(grid: Grid, span: Span, recognize: Recognizer): Promise<Line | null> {
   const { downward } = grid.anchor;
-  const glyphs = glyphsOf(bandBetween(grid.sheet, span, downward, 'atCorners'), downward);
+  const band = bandBetween(grid.sheet, span, downward, 'atCorners');
+  if (band.grain > ROUGHEST_PAPER) return null;
+  const glyphs = glyphsOf(band, downward);
   const boxes = glyphs.slice(0, NINE).flatMap((glyph) => glyph?.box ?? []);
-  const wide = boxes.filter((box) => widthOf(box) > heightOf(box) * 1.55);
-  if (boxes.length === 0 || wide.length > boxes.length * 0.6 || median(boxes.map(heightOf)) < SMALLEST_FIGURE)
-    return null;
-  const look = await lookAt(recognize, glyphs, VIEWS[0]);
-  const numbers = look.holes.map((odds) =>
-    odds && isLegible(odds) ? Number(likeliest(odds).replace(/^[E-]$/, '0')) : NaN,
-  );
-  return { span, glyphs, look, numbers, printed: boxes.length >= NINE - 1 && unevenness(boxes) < 3 };
+  const widerThan = (aspect: number): number =>
+    boxes.filter((box) => widthOf(box) > heightOf(box) * aspect).length;
+  const printed = boxes.length >= NINE - 1 && unevenness(boxes) < 3;
+  const hasLongNumbers =
+    widerThan(1.55) > boxes.length * 0.6 ||
+    (printed && widerThan(1.2) > NINE / 2 && grid.anchor.firstHole !== null);
+  if (boxes.length === 0 || hasLongNumbers || median(boxes.map(heightOf)) < SMALLEST_FIGURE) return null;
+
+  const looks = [await lookAt(recognize, glyphs, VIEWS[0])];
+  // One bad look must not lose a player's whole row.
+  if (boxes.length > 2 && legibleCount(looks) < boxes.length * 0.7)
+    looks.push(await lookAt(recognize, glyphs, VIEWS[1]));
+  const numbers = range(NINE).map((hole) => {
+    const entry = likeliestAt(looks, hole);
+    return entry === null ? NaN : Number(entry) || 0;
+  });
+  return { span, glyphs, looks, numbers, printed };
 }
 
 /** How far a row's middle is from the anchor's, at one end of the nine, and how tall the row is. */

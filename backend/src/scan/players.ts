@@ -2,6 +2,7 @@
 import { LIMITS } from '@carryover/core/round/limits';
 import { readLabel } from './cells/label';
 import { bearing, type PlacedNine } from './findNines';
+import { heightBetween } from './grid/rows';
 import { NINE } from './grid/runs';
 import { assignOwners, nameEvidence, type Owner } from './names';
 import { couldBePars, placeOf, writtenCount, type Line } from './nine';
@@ -23,6 +24,8 @@ const MAX_ROWS = LIMITS.foursomeSize + 2;
 const NAMED = 4;
 /** An unnamed row with less than this share of the fullest row's figures is taken for a note. */
 const SPARSEST = 0.4;
+/** The same, where there are more rows than players. */
+const SPARSEST_EXTRA = 0.6;
 
 const isPrintedPar = (line: Line): boolean => line.printed && couldBePars(line);
 
@@ -37,8 +40,9 @@ async function playersOn(nine: PlacedNine, names: string[], recognize: Recognize
     if (!isPar) found.push({ line, evidence });
   }
   const fullest = Math.max(...found.map(({ line }) => writtenCount(line)));
+  const least = fullest * (found.length > names.length ? SPARSEST_EXTRA : SPARSEST);
   const rows = found
-    .filter(({ line, evidence }) => writtenCount(line) > fullest * SPARSEST || Math.max(...evidence) > NAMED)
+    .filter(({ line, evidence }) => writtenCount(line) > least || Math.max(...evidence) > NAMED)
     .slice(0, MAX_ROWS);
   const owners = assignOwners(
     rows.map((row) => row.evidence),
@@ -47,36 +51,42 @@ async function playersOn(nine: PlacedNine, names: string[], recognize: Recognize
   return rows.map(({ line }, row) => ({ ...owners[row], halves: [{ nine, line, joined: true }] }));
 }
 
+/** How far apart two lines are where their nines meet, in rows. Null if the nines have no printed row in common. */
+function driftBetween(front: PlacedNine, back: PlacedNine): ((from: Line, to: Line) => number) | null {
+  const offsetOf = (nine: PlacedNine, line: Line): number =>
+    placeOf(nine.grid, line.span, nine === front ? 'last' : 'first').offset;
+  const [frontPar, backPar] = [front, back].map((nine) => nine.lines.find(isPrintedPar));
+  const bothNumbered = [front, back].every(({ grid }) => grid.anchor.firstHole !== null);
+  const shift = bothNumbered ? 0 : frontPar && backPar && offsetOf(back, backPar) - offsetOf(front, frontPar);
+  if (shift === undefined) return null;
+  return (from, to) =>
+    Math.abs(offsetOf(back, to) - offsetOf(front, from) - shift) /
+    heightBetween(from.span.top, from.span.bottom);
+}
+
 /** A back nine printed beside the front has no names of its own: each player's line simply goes on. */
-function carryOn(players: PlayerLine[], back: PlacedNine): PlayerLine[] {
-  const fullest = Math.max(...back.lines.filter((line) => !isPrintedPar(line)).map(writtenCount));
-  const handwritten = back.lines.filter(
-    (line) => !isPrintedPar(line) && writtenCount(line) > fullest * SPARSEST,
-  );
+function carryOn(players: PlayerLine[], front: PlacedNine, back: PlacedNine): PlayerLine[] {
+  const unprinted = back.lines.filter((line) => !isPrintedPar(line));
+  const fullest = Math.max(...unprinted.map(writtenCount));
+  const handwritten = unprinted.filter((line) => writtenCount(line) > fullest * SPARSEST);
+  const drift = driftBetween(front, back);
+  const inOrder =
+    handwritten.length === players.length &&
+    players.every(({ halves }, row) => drift === null || drift(halves[0].line, handwritten[row]) < 0.7);
   const free = new Set(back.lines);
   const carried = players.map((player, row): PlayerLine => {
-    const [{ nine, line }] = player.halves;
-    const { offset, height } = placeOf(nine.grid, line.span, 'last');
-    const drift = (other: Line): number =>
-      Math.abs(placeOf(back.grid, other.span, 'first').offset - offset) / height;
-    const inOrder = handwritten.length === players.length;
-    const next = inOrder ? handwritten[row] : best([...free], (other) => -drift(other));
-    if (next === undefined || (!inOrder && drift(next) > 0.5)) return player;
+    const apart = (line: Line): number => drift?.(player.halves[0].line, line) ?? Infinity;
+    const next = inOrder ? handwritten[row] : [...free].find((line) => apart(line) < 0.5);
+    if (next === undefined) return player;
     free.delete(next);
-    const comparable = [nine, back].every(({ grid }) => grid.anchor.firstHole !== null);
-    return {
-      ...player,
-      halves: [
-        ...player.halves,
-        { nine: back, line: next, joined: inOrder || (comparable && drift(next) < 0.35) },
-      ],
-    };
+    const joined = inOrder ? drift !== null : apart(next) < 0.3;
+    return { ...player, halves: [...player.halves, { nine: back, line: next, joined }] };
   });
-  const unowned = handwritten.filter((line) => free.has(line));
+  const unowned = handwritten.filter((line) => free.has(line) && writtenCount(line) > 2);
   return [
     ...carried,
     ...unowned.map((line) => ({ player: null, named: false, halves: [{ nine: back, line, joined: true }] })),
-  ];
+  ].slice(0, MAX_ROWS);
 }
 
 function mergeByPlayer(front: PlayerLine[], back: PlayerLine[]): PlayerLine[] {
@@ -99,7 +109,7 @@ export async function findPlayers(
   if (first === undefined) return [];
   const players = await playersOn(first, names, recognize);
   if (second === undefined) return players;
-  if (bearing(first.grid, second.grid.anchor).along > NINE - 1) return carryOn(players, second);
+  if (bearing(first.grid, second.grid.anchor).along > NINE - 1) return carryOn(players, first, second);
   return mergeByPlayer(players, await playersOn(second, names, recognize));
 }
 

@@ -57,8 +57,9 @@ export async function loadReader(): Promise<Reader> {
     const seen: SeenHalf[][] = players.map(() => []);
     for (const [row, { halves }] of players.entries())
       for (const half of halves) {
-        const looks = [half.line.look];
-        for (const view of VIEWS.slice(1)) looks.push(await lookAt(recognize, half.line.glyphs, view));
+        const looks = [...half.line.looks];
+        for (const view of VIEWS.slice(looks.length))
+          looks.push(await lookAt(recognize, half.line.glyphs, view));
         const roundPars = range(NINE, half.nine.firstHole).map(
           (hole) => expected.par[slotOf(expected, hole)],
         );

@@ -2,7 +2,7 @@
 import { DOUBTFUL } from '@carryover/core/protocol/scans';
 import type { Strokes } from '@carryover/core/round/card';
 import { LIMITS } from '@carryover/core/round/limits';
-import { ENTRIES, isLegible, likeliest, type Look, type Odds } from './cells/figures';
+import { ENTRIES, likeliestAt, type Look, oddsAt, pooled } from './cells/figures';
 import { best, mean, normalized, range, sum } from './numbers';
 
 export type Notation = 'strokes' | 'toPar';
@@ -17,12 +17,6 @@ const STROKES = range(LIMITS.maxStrokes + 1);
 const USUAL = [0.02, 0.3, 1, 1, 1, 0.7, 0.5, 0.3, 0.15];
 const usual = (overPar: number): number => USUAL[overPar + 2] ?? (overPar < 0 ? 0.005 : 0.05);
 
-const oddsAt = (looks: Look[], hole: number): Odds[] =>
-  looks.flatMap((look) => (look.holes[hole] ? [look.holes[hole]] : []));
-
-const averaged = (all: number[][]): number[] =>
-  all[0].map((_, entry) => mean(all.map((odds) => odds[entry])));
-
 function strokesFor(entry: string, par: number, notation: Notation): number {
   if (notation === 'strokes') return /^\d+$/.test(entry) ? Number(entry) : NaN;
   return par + (Number(entry) || 0);
@@ -32,8 +26,8 @@ function strokesFor(entry: string, par: number, notation: Notation): number {
 export function notationOf(nines: { looks: Look[]; pars: number[] }[]): Notation | 'unclear' {
   const cells = nines.flatMap(({ looks, pars }) =>
     pars.flatMap((par, hole) => {
-      const all = oddsAt(looks, hole);
-      return all.length > 0 && isLegible(averaged(all)) ? [{ par, entry: likeliest(averaged(all)) }] : [];
+      const entry = likeliestAt(looks, hole);
+      return entry === null ? [] : [{ par, entry }];
     }),
   );
   const relative = cells.filter(({ entry }) => /^([01E]|[+-]\d)$/.test(entry)).length;
@@ -71,7 +65,7 @@ function writtenTotal(
 ): ((total: number) => number) | null {
   const totals = looks.flatMap((look) => (look.total ? [look.total] : []));
   if (totals.length === 0) return null;
-  const odds = averaged(totals);
+  const odds = pooled(totals);
   return (total) => (odds[total] ?? 0) + (notation === 'toPar' ? (odds[total - parTotal] ?? 0) : 0);
 }
 
@@ -83,11 +77,11 @@ export function judgeNine(looks: Look[], pars: number[], notation: Notation): (V
   const cells = pars.flatMap((par, hole) => {
     const byLook = chancesByLook(looks, hole, par, notation);
     if (byLook.length === 0) return [];
-    const pooled = STROKES.map((strokes) =>
+    const agreed = STROKES.map((strokes) =>
       Math.exp(mean(byLook.map((chances) => Math.log(chances[strokes] + 0.002)))),
     );
     const belief = normalized(
-      pooled.map((chance, strokes) => (strokes === 0 ? 0 : chance * usual(strokes - par))),
+      agreed.map((chance, strokes) => (strokes === 0 ? 0 : chance * usual(strokes - par))),
     );
     return [{ hole, par, byLook, belief }];
   });

@@ -1,8 +1,8 @@
 // What the recognizer makes of a row's cells.
 import { NINE } from '../grid/runs';
-import { dilated } from '../image/filters';
+import { thickened } from '../image/filters';
 import { resized, type Raster } from '../image/raster';
-import { best, range, sum } from '../numbers';
+import { best, mean, range, sum } from '../numbers';
 import type { Frame, Recognizer } from '../text/recognizer';
 import { chanceOfNumber } from '../text/spelling';
 import { readStrip, type Setting } from '../text/strip';
@@ -33,20 +33,32 @@ function narrowed(figure: Raster, aspect: number): Raster {
   return resized(figure, Math.max(2, Math.round(TALL * Math.min(own, aspect + (own - aspect) * 0.45))), TALL);
 }
 
-const bold = (figure: Raster): Raster => dilated(dilated(figure, 'x', 1), 'y', 1);
-
 /** Different ways of showing the same cells. They go wrong in different places, which is how doubt is found. */
 export const VIEWS: View[] = [
   { show: ({ figure }) => narrowed(figure, 0.65), height: 34, gap: 5 },
+  { show: ({ figure }) => thickened(narrowed(figure, 0.55)), height: 40, gap: 2 },
   { show: ({ cell }) => cell, height: 48, gap: 0, stretch: 0.6 },
-  { show: ({ figure }) => bold(narrowed(figure, 0.55)), height: 40, gap: 3 },
 ];
 
 const oddsOf = (frames: Frame[]): Odds => ENTRIES.map((entry) => chanceOfNumber(frames, entry));
 
-export const likeliest = (odds: Odds): string => ENTRIES[best(range(odds.length), (entry) => odds[entry])];
+export const oddsAt = (looks: Look[], hole: number): Odds[] =>
+  looks.map((look) => look.holes[hole]).filter((odds) => odds !== null);
 
-export const isLegible = (odds: Odds): boolean => sum(odds) > 0.02;
+export const pooled = (all: number[][]): number[] =>
+  all[0].map((_, entry) => mean(all.map((odds) => odds[entry])));
+
+/** Null for a cell that is blank or holds no number. */
+export function likeliestAt(looks: Look[], hole: number): string | null {
+  const all = oddsAt(looks, hole);
+  if (all.length === 0) return null;
+  const odds = pooled(all);
+  return sum(odds) > 0.02 ? ENTRIES[best(range(odds.length), (entry) => odds[entry])] : null;
+}
+
+/** About how many of the holes hold a number, by the look that made most of each. */
+export const legibleCount = (looks: Look[]): number =>
+  sum(range(NINE).map((hole) => Math.min(1, 2 * Math.max(0, ...oddsAt(looks, hole).map(sum)))));
 
 export async function lookAt(recognize: Recognizer, glyphs: (Glyph | null)[], view: View): Promise<Look> {
   const written = glyphs.filter((glyph) => glyph !== null);

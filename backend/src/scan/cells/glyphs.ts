@@ -1,10 +1,9 @@
 // Cuts the writing in a row into one upright picture for each cell.
 import { findBlobs, type Blob } from '../image/blobs';
-import { dilated } from '../image/filters';
-import { blank, boxAround, centreOf, crop, heightOf, mapped, transposed, widthOf } from '../image/raster';
+import { blank, boxAround, centreOf, crop, heightOf, transposed, widthOf } from '../image/raster';
 import type { Box, Raster } from '../image/raster';
-import { best, clamp, quantile, range } from '../numbers';
-import type { Band } from './ink';
+import { best } from '../numbers';
+import { type Band, lifted } from './ink';
 
 export interface Glyph {
   /** The writing alone, cropped close. */
@@ -13,8 +12,6 @@ export interface Glyph {
   cell: Raster;
   /** Where the writing lies, from the cell's corner. */
   box: Box;
-  /** A circle or square was drawn round it, and has been left out. */
-  ringed: boolean;
 }
 
 const upright = (band: Band): Band => ({
@@ -89,33 +86,25 @@ function glyphIn({ ink, level }: Band, place: Box): Glyph | null {
   const area = crop(ink, grown(place, 13));
   const cell = { left: 13, top: 13, right: 13 + widthOf(place), bottom: 13 + heightOf(place) };
   const strokes = strokesIn(area, cell, level);
+  // A circle or square drawn round a score is left out.
   const inner = strokes.filter(
     (blob) => !strokes.some((other) => heightOf(blob) > 28 && encloses(blob, other)),
   );
   const box = boxAround(inner);
   if (inner.length === 0 || Math.max(widthOf(box), heightOf(box)) < 9) return null;
 
-  const mask = blank(area.width, area.height);
-  for (const blob of inner) for (const index of blob.pixels) mask.data[index] = 1;
-  const kept = dilated(dilated(mask, 'x', 1), 'y', 1);
-  const full = quantile(
-    inner.flatMap((blob) => [...blob.pixels].map((index) => area.data[index])),
-    0.8,
-  );
-  const shade = (value: number): number => clamp((value - level / 2) / (full - level / 2), 0, 1);
-  const alone = mapped(area, (value, index) => shade(value) * kept.data[index]);
+  const { all, alone } = lifted(area, inner, level);
   // A dash must stay a dash when it is scaled to the line's height.
   const padding = Math.max(0, Math.round((Math.min(widthOf(box), 30) * 0.9 - heightOf(box)) / 2));
   return {
     figure: crop(alone, { ...grown(box, 1), top: box.top - 1 - padding, bottom: box.bottom + 1 + padding }),
-    cell: mapped(crop(area, grown(boxAround([box, grown(cell, -5)]), 2)), shade),
+    cell: crop(all, grown(boxAround([box, grown(cell, -5)]), 2)),
     box: { left: box.left - 13, top: box.top - 13, right: box.right - 13, bottom: box.bottom - 13 },
-    ringed: inner.length < strokes.length,
   };
 }
 
 /** Null for a blank cell. */
 export function glyphsOf(band: Band, downward: boolean): (Glyph | null)[] {
   const turned = downward ? upright(band) : band;
-  return range(turned.cells.length).map((cell) => glyphIn(turned, turned.cells[cell]));
+  return turned.cells.map((cell) => glyphIn(turned, cell));
 }

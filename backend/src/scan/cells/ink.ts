@@ -1,14 +1,17 @@
 // Straightens one row of a grid, and lifts what is written in it off the paper and the ruling.
 import type { Rule, Span } from '../grid/rows';
 import type { Sheet } from '../grid/sheet';
-import { closed, dilated, opened } from '../image/filters';
-import { crop, distance, mapped, paint, pixel, sample, type Box, type Raster } from '../image/raster';
+import type { Blob } from '../image/blobs';
+import { closed, dilated, opened, thickened } from '../image/filters';
+import { blank, distance, mapped, paint, pixel, sample, type Box, type Raster } from '../image/raster';
 import { clamp, interpolate, lerp, mean, median, quantile, range, sum } from '../numbers';
 
 export interface Band {
   /** 0 for paper, up to 1 for black. It reaches a little past the row, as handwriting does. */
   ink: Raster;
   cells: Box[];
+  /** How much ink there seems to be on the bare paper. */
+  grain: number;
   /** Ink fainter than this is the paper's grain. */
   level: number;
 }
@@ -58,10 +61,14 @@ function straighten(
   return { picture, cells };
 }
 
-const insides = (raster: Raster, cells: Box[]): number[] =>
-  cells.flatMap(({ left, top, right, bottom }) => [
-    ...crop(raster, { left: left + 5, top: top + 6, right: right - 5, bottom: bottom - 6 }).data,
-  ]);
+/** A sample of the pixels well inside the cells. */
+function insides(raster: Raster, cells: Box[]): number[] {
+  const values: number[] = [];
+  for (const { left, top, right, bottom } of cells)
+    for (let y = top + 6; y < bottom - 6; y += 2)
+      for (let x = left + 5; x < right - 5; x += 2) values.push(pixel(raster, x, y));
+  return values.length > 0 ? values : [0];
+}
 
 /** Par rows are often white on a colour. */
 function darkOnLight(picture: Raster, cells: Box[]): Raster {
@@ -120,9 +127,24 @@ export function bandBetween(
     first.bottom - first.top + (dividers === 'anywhere' ? 4 : -2),
   );
   const inside = insides(ink, cells);
+  const grain = median(inside);
   return {
     ink,
     cells,
-    level: clamp(Math.max(0.25 * quantile(inside, 0.985), 2.5 * median(inside)), 0.06, 0.25),
+    grain,
+    level: clamp(Math.max(0.25 * quantile(inside, 0.985), 2.5 * grain), 0.06, 0.25),
   };
+}
+
+/** The ink at full contrast: all of it, and the chosen strokes alone. */
+export function lifted(ink: Raster, strokes: Blob[], level: number): { all: Raster; alone: Raster } {
+  const mask = blank(ink.width, ink.height);
+  for (const blob of strokes) for (const index of blob.pixels) mask.data[index] = 1;
+  const kept = thickened(mask);
+  const full = quantile(
+    ink.data.filter((_, index) => mask.data[index] > 0),
+    0.8,
+  );
+  const all = mapped(ink, (value) => clamp((value - level / 2) / (full - level / 2), 0, 1));
+  return { all, alone: mapped(all, (value, index) => value * kept.data[index]) };
 }

@@ -1,22 +1,12 @@
 // Reads the heading of a row: a player's name, or the word "Par".
 import { labelSpan, type Grid } from '../grid/grid';
 import type { Span } from '../grid/rows';
-import { findBlobs } from '../image/blobs';
-import {
-  boxAround,
-  centreOf,
-  crop,
-  heightOf,
-  mapped,
-  transposed,
-  turnedClockwise,
-  widthOf,
-} from '../image/raster';
+import { type Blob, findBlobs } from '../image/blobs';
+import { boxAround, centreOf, crop, heightOf, transposed, turnedClockwise, widthOf } from '../image/raster';
 import type { Box, Raster } from '../image/raster';
-import { clamp, quantile } from '../numbers';
 import type { Frame, Recognizer } from '../text/recognizer';
 import { readStrip } from '../text/strip';
-import { bandBetween } from './ink';
+import { bandBetween, lifted } from './ink';
 
 /** Runs of strokes along the row, split wherever more than `gap` pixels are bare. */
 function clusters(strokes: Box[], gap: number): Box[] {
@@ -35,25 +25,21 @@ export async function readLabel(grid: Grid, row: Span, recognize: Recognizer): P
   const { downward } = grid.anchor;
   const { ink, cells, level } = bandBetween(grid.sheet, labelSpan(grid, row), downward, 'anywhere');
   const space = boxAround(cells);
-  const strokes = findBlobs(ink, level, 20).filter(
-    (blob) =>
-      Math.abs(centreOf(blob).y - centreOf(space).y) < heightOf(space) * 0.4 &&
-      centreOf(blob).x < space.right,
-  );
+  const isWriting = (blob: Blob): boolean =>
+    Math.abs(centreOf(blob).y - centreOf(space).y) < heightOf(space) * 0.48 &&
+    centreOf(blob).x < space.right &&
+    !(heightOf(blob) > heightOf(space) * 1.1 && (widthOf(blob) < 10 || blob.left < space.left));
+  const strokes = findBlobs(ink, level, 16).filter(isWriting);
   if (strokes.length === 0) return [];
-  const full = quantile(
-    strokes.flatMap((blob) => [...blob.pixels].map((index) => ink.data[index])),
-    0.7,
-  );
-  const shaded = mapped(ink, (value) => clamp((value - level / 2) / (full - level / 2), 0, 1));
+  const { alone } = lifted(ink, strokes, level);
   const cut = (gap: number): Raster[] =>
     clusters(strokes, gap)
       .filter((box) => Math.max(heightOf(box), downward ? widthOf(box) : 0) >= 12)
       .map((box) =>
-        crop(shaded, {
+        crop(alone, {
           ...box,
-          top: Math.max(box.top, space.top - 5),
-          bottom: Math.min(box.bottom, space.bottom + 7),
+          top: Math.max(box.top, space.top - 6),
+          bottom: Math.min(box.bottom, space.bottom + 10),
         }),
       );
 
@@ -69,6 +55,6 @@ export async function readLabel(grid: Grid, row: Span, recognize: Recognizer): P
     : [words];
   const readings: Frame[][] = [];
   for (const pieces of ways)
-    readings.push((await readStrip(recognize, pieces, { height: 38, gap: 6 })).flat());
+    readings.push((await readStrip(recognize, pieces, { height: 40, gap: 6, stretch: 0.85 })).flat());
   return readings;
 }

@@ -1,6 +1,6 @@
 // Finds the printed hole numbers, or failing those the pars, which fix where a nine lies and which way is up.
 import { distance, mapped, paint, sample, type Point, type Raster } from '../image/raster';
-import { mean, median, quantile, clamp } from '../numbers';
+import { best, clamp, mean, median, quantile, range } from '../numbers';
 import type { Recognizer } from '../text/recognizer';
 import { chanceOfNumber } from '../text/spelling';
 import { readStrip } from '../text/strip';
@@ -23,9 +23,10 @@ interface Candidate extends Anchor {
 }
 
 const PARS = [3, 4, 5];
-const SHORTLIST = { holes: 10, pars: 6 };
+const SHORTLIST = 6;
+const LEAST_SCORE = 0.1;
 /** Small print stands out from a small neighbourhood, and large print from a large one. */
-const NEIGHBOURHOODS = [8, 20];
+const NEIGHBOURHOODS = [12, 6, 24];
 
 export const pitchOf = ({ places }: Pick<Anchor, 'places'>): number =>
   distance(places[0], places[NINE - 1]) / (NINE - 1);
@@ -61,7 +62,7 @@ const overlap = (a: Anchor, b: Anchor): boolean =>
   a.places.filter((place) => b.places.some((other) => distance(place, other) < a.figureSize)).length >
   NINE / 2;
 
-function shortlist(candidates: Candidate[], count: number): Candidate[] {
+function shortlist(candidates: Candidate[]): Candidate[] {
   const kept: Candidate[] = [];
   for (const candidate of candidates.sort((a, b) => b.score - a.score)) {
     const repeats = (other: Anchor): boolean =>
@@ -69,7 +70,7 @@ function shortlist(candidates: Candidate[], count: number): Candidate[] {
       other.downward === candidate.downward &&
       [1, 7].every((place) => distance(other.places[place], candidate.places[place]) < other.figureSize);
     if (!kept.some(repeats)) kept.push(candidate);
-    if (kept.length === count) break;
+    if (kept.length === SHORTLIST) break;
   }
   return kept;
 }
@@ -99,42 +100,60 @@ async function readsAsExpected(photo: Raster, anchor: Anchor, recognize: Recogni
     gap: 0,
     stretch: anchor.firstHole === 10 ? 1 : 0.8,
   });
-  const right = readings.filter((frames, place) =>
-    expectedAt(anchor, place).some((number) => chanceOfNumber(frames, number) > 0.2),
-  );
-  return right.length >= (anchor.firstHole === null ? NINE : 6);
+  const right = readings.map((frames, place) => {
+    const number = best(range(19), (candidate) => chanceOfNumber(frames, candidate));
+    return expectedAt(anchor, place).includes(number) && chanceOfNumber(frames, number) > 0.01;
+  });
+  const count = right.filter(Boolean).length;
+  // Pars look the same one place along, so only their two ends show that the run is the whole nine.
+  return anchor.firstHole === null ? count >= NINE - 2 && right[0] && right[NINE - 1] : count >= 5;
 }
 
+/** Everything printed in a card's tables is the same way up. */
+const agrees = (a: Anchor, b: Anchor): boolean =>
+  a.downward === b.downward && Math.cos(headingOf(a) - headingOf(b)) > 0.8;
+
 export interface AnchorSearch {
-  holeRows: () => Promise<Anchor[]>;
-  parRows: (isWanted: (anchor: Anchor) => boolean) => Promise<Anchor[]>;
+  /** Looks harder until it has each of the wanted nines. */
+  holeRows(wanted: (1 | 10)[]): Promise<Anchor[]>;
+  parRows(isWanted: (anchor: Anchor) => boolean): Promise<Anchor[]>;
 }
 
 export function searchForAnchors(photo: Raster, likeness: Likeness, recognize: Recognizer): AnchorSearch {
-  const candidates = NEIGHBOURHOODS.flatMap((radius) => findMarks(photo, radius))
-    .flatMap(findRuns)
-    .flatMap((run) => candidatesFrom(run, likeness));
+  const candidates: Candidate[] = [];
+  const found: Anchor[] = [];
 
-  async function confirmed(
-    firstHoles: Anchor['firstHole'][],
-    count: number,
-    among: Candidate[],
-  ): Promise<Anchor[]> {
-    const anchors: Anchor[] = [];
-    for (const firstHole of firstHoles) {
-      const ofKind = among.filter((candidate) => candidate.firstHole === firstHole);
-      const listed = shortlist(ofKind, count);
-      for (const candidate of listed) {
-        if (candidate.score < listed[0].score / 2 || anchors.some((anchor) => overlap(anchor, candidate)))
-          continue;
-        if (await readsAsExpected(photo, candidate, recognize)) anchors.push(candidate);
-      }
-    }
-    return anchors;
+  async function confirm(among: Candidate[], firstHole: Anchor['firstHole']): Promise<void> {
+    const isOpen = (candidate: Candidate): boolean =>
+      candidate.firstHole === firstHole &&
+      found.every((anchor) => agrees(anchor, candidate) && !overlap(anchor, candidate));
+    const listed = shortlist(among.filter(isOpen));
+    for (const candidate of listed)
+      if (
+        candidate.score > Math.max(LEAST_SCORE, listed[0].score * 0.6) &&
+        isOpen(candidate) &&
+        (await readsAsExpected(photo, candidate, recognize))
+      )
+        found.push(candidate);
   }
 
   return {
-    holeRows: () => confirmed([1, 10], SHORTLIST.holes, candidates),
-    parRows: (isWanted) => confirmed([null], SHORTLIST.pars, candidates.filter(isWanted)),
+    async holeRows(wanted) {
+      const hasAll = (): boolean => wanted.every((hole) => found.some((anchor) => anchor.firstHole === hole));
+      for (const radius of NEIGHBOURHOODS) {
+        const fresh = findMarks(photo, radius)
+          .flatMap(findRuns)
+          .flatMap((run) => candidatesFrom(run, likeness));
+        for (const candidate of fresh) candidates.push(candidate);
+        await confirm(fresh, 1);
+        await confirm(fresh, 10);
+        if (hasAll()) break;
+      }
+      return [...found];
+    },
+    async parRows(isWanted) {
+      await confirm(candidates.filter(isWanted), null);
+      return found.filter((anchor) => anchor.firstHole === null);
+    },
   };
 }

@@ -1,5 +1,5 @@
 // One nine's table: its rows, each with the corners of nine hole cells and the total that follows them.
-import type { Point, Raster } from '../image/raster';
+import { between, pixel, type Point, type Raster } from '../image/raster';
 import { best, mean, median, offsets, pairs, quantile, range } from '../numbers';
 import type { Anchor } from './anchors';
 import { traceColumns } from './columns';
@@ -14,10 +14,7 @@ export interface Grid {
 }
 
 /** A point past the last hole's line, in hole widths. */
-function beyond(rule: Rule, widths: number): Point {
-  const [from, last] = [rule[NINE - 2], rule[NINE]];
-  return { x: last.x + ((last.x - from.x) * widths) / 2, y: last.y + ((last.y - from.y) * widths) / 2 };
-}
+const beyond = (rule: Rule, widths: number): Point => between(rule[NINE - 2], rule[NINE], 1 + widths / 2);
 
 function withTotalColumn(sheet: Sheet, rows: Span[]): Span[] {
   const width = best(
@@ -65,25 +62,38 @@ export function fitGrid(photo: Raster, anchor: Anchor, others: readonly Anchor[]
   return { anchor, sheet, rows: withTotalColumn(sheet, rows) };
 }
 
-const LABEL_WIDTHS = 7;
+const LABEL_STEPS = 15;
 
-/** The row's heading, found by following its two rules back from the first hole until they end. */
+/** The row's heading, found by following its two rules back from the first hole until they or the card end. */
 export function labelSpan({ sheet }: Grid, row: Span): Span {
-  const [top, bottom] = [row.top.slice(0, 2), row.bottom.slice(0, 2)];
-  for (let step = 0; step < LABEL_WIDTHS; step++) {
-    const ahead = ([end, before]: Rule, dy: number): Point => ({
-      x: 2 * end.x - before.x,
-      y: 2 * end.y - before.y + dy,
-    });
+  const [top, bottom] = [row.top, row.bottom].map(([first, second]) => [first, between(first, second, 0.5)]);
+  const ahead = ([end, before]: Rule, dy: number): Point => ({
+    x: 2 * end.x - before.x,
+    y: 2 * end.y - before.y + dy,
+  });
+  const paperAt = (from: Point, to: Point): number =>
+    quantile(
+      range(12, 2)
+        .map((step) => between(from, to, step / 15))
+        .map(({ x, y }) => pixel(sheet.picture, x, y)),
+      0.7,
+    );
+  const papers = [paperAt(top[1], bottom[1])];
+  for (let step = 0; step < LABEL_STEPS; step++) {
     const ruled = ([shared, spread]: [number, number]): number =>
       coverage(sheet.level, top[0], ahead(top, shared - spread)) +
       coverage(sheet.level, bottom[0], ahead(bottom, shared + spread)) -
-      0.02 * Math.abs(shared) -
-      0.1 * Math.abs(spread);
-    const move = best(pairs(offsets(sheet.pitch * 0.15), offsets(1)), ruled);
-    if (step > 1 && ruled(move) < 0.45) break;
-    top.unshift(ahead(top, move[0] - move[1]));
-    bottom.unshift(ahead(bottom, move[0] + move[1]));
+      0.06 * Math.abs(shared) -
+      0.15 * Math.abs(spread);
+    const move = best(pairs(offsets(sheet.pitch * 0.06), offsets(1)), ruled);
+    const [nextTop, nextBottom] = [ahead(top, move[0] - move[1]), ahead(bottom, move[0] + move[1])];
+    const paper = paperAt(nextTop, nextBottom);
+    const isOffCard = nextTop.x < 0 || Math.abs(paper / median(papers) - 1) > 0.3;
+    if (step > 2 && isOffCard) break;
+    top.unshift(nextTop);
+    bottom.unshift(nextBottom);
+    papers.push(paper);
+    if (step > 2 && ruled(move) < 0.45) break;
   }
   return { top: top.slice(0, -1), bottom: bottom.slice(0, -1) };
 }

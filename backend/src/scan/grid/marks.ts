@@ -1,7 +1,7 @@
 // Finds everything in a photo that could be a short printed number, whichever way up it lies.
 import { findBlobs, type Blob } from '../image/blobs';
 import { blurred } from '../image/filters';
-import { centreOf, boxAround, distance, heightOf, mapped, widthOf } from '../image/raster';
+import { blank, boxAround, centreOf, distance, heightOf, widthOf } from '../image/raster';
 import type { Point, Raster } from '../image/raster';
 
 export interface Mark extends Point {
@@ -65,11 +65,17 @@ function joinFigures(figures: Mark[]): Mark[] {
 
 /** Two layers of marks: dark on light, and light on dark. `radius` is the neighbourhood compared against. */
 export function findMarks(photo: Raster, radius: number): Mark[][] {
-  const average = blurred(photo, radius);
-  const contrast = mapped(photo, (value, index) => value - average.data[index]);
-  const spread = blurred(mapped(contrast, Math.abs), radius);
+  const { length } = photo.data;
+  const contrast = blurred(photo, radius).data;
+  const ink = blank(photo.width, photo.height);
+  for (let index = 0; index < length; index++) {
+    contrast[index] = photo.data[index] - contrast[index];
+    ink.data[index] = Math.abs(contrast[index]);
+  }
+  const spread = blurred(ink, radius).data;
   return [-1, 1].map((sign) => {
-    const ink = mapped(contrast, (value, index) => sign * value - Math.max(MIN_CONTRAST, spread.data[index]));
+    for (let index = 0; index < length; index++)
+      ink.data[index] = sign * contrast[index] - Math.max(MIN_CONTRAST, spread[index]);
     const blobs = findBlobs(ink, 0, 12).filter(
       (blob) => sizeOf(blob) >= MIN_SIZE && sizeOf(blob) <= MAX_SIZE,
     );

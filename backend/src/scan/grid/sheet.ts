@@ -16,7 +16,7 @@ export interface Sheet {
 }
 
 /** In hole widths from the first hole. */
-const REACH = { before: 9, after: 14, across: 26 };
+const REACH = { before: 9, after: 12.5, across: 26 };
 const LINE_RADIUS = 3;
 
 function ruling(picture: Raster, axis: 'x' | 'y'): Raster {

@@ -1,5 +1,5 @@
 // A grey picture, and the ways of cutting and bending one.
-import { clamp } from '../numbers';
+import { clamp, lerp } from '../numbers';
 
 export interface Raster {
   width: number;
@@ -21,6 +21,11 @@ export interface Box {
 }
 
 export const distance = (a: Point, b: Point): number => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
+
+export const between = (from: Point, to: Point, fraction: number): Point => ({
+  x: lerp(from.x, to.x, fraction),
+  y: lerp(from.y, to.y, fraction),
+});
 
 export const widthOf = (box: Box): number => box.right - box.left;
 

@@ -4,6 +4,7 @@ import { countOf } from '@carryover/core/money/countOf';
 import { foursomeNumbers, keepsCard } from '@carryover/core/round/access';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { KeepStats } from '@/components/lobby/KeepStats';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { Card, Row } from '@/components/ui/Card';
@@ -11,11 +12,13 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Toggle } from '@/components/ui/Toggle';
 import { useCurrentRound } from '@/lib/round/currentRound';
+import { useUser } from '@/lib/session/useSession';
 import { toggleTheme, useThemeName } from '@/lib/theme';
 import { DiscardRound } from './DiscardRound';
 
 export function RoundMenu(): ReactElement {
   const { round, viewer } = useCurrentRound();
+  const isSignedIn = useUser() !== null;
   const isLight = useThemeName() === 'light';
   const open = (screen: string) => () => router.push(`/round/${round.id}/${screen}`);
   const isLive = round.status === 'live';
@@ -65,6 +68,7 @@ export function RoundMenu(): ReactElement {
           )}
         </Section>
       )}
+      {isOpen && !isSignedIn && <KeepStats roundId={round.id} name={viewer.seat?.name} />}
       <Card>
         <Toggle
           label="Light theme"

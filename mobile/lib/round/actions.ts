@@ -15,4 +15,3 @@ export const {
 
 export const onNotice = client.news.notice.on;
 export const onRoundEvent = client.news.roundEvent.on;
-export const onReconnect = client.news.reconnected.on;

@@ -147,3 +147,12 @@ test('signing in with full storage fails, saying why', async () => {
   phone.storage.full = true;
   await expect(world.wait(phone.signIn(await world.server.signUp('Ana')))).rejects.toThrow('Free some space');
 });
+
+test('a pass whose player was removed does not hide the round from the account', async () => {
+  const { ana, ben, organizer } = await world.twoPhones();
+  await world.wait(ben.signIn(organizer));
+  await world.pass();
+  ana.submit({ type: 'player.remove', playerId: 'B' });
+  await world.pass();
+  expect(ben.round).toEqual(await world.serverRound());
+});

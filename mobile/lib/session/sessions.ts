@@ -37,9 +37,12 @@ export class Sessions {
   request = <Reply>(method: Method, path: string, options: RequestOptions = {}): Promise<Reply> => {
     const { roundId, anonymous, ...exchange } = options;
     const actorId = roundId === undefined ? this.current.user?.id : actorIn(this.current, roundId);
-    return anonymous || actorId === undefined
-      ? this.http(method, path, exchange)
-      : this.requestAs(actorId, method, path, exchange);
+    if (anonymous || actorId === undefined) return this.http(method, path, exchange);
+    return this.requestAs<Reply>(actorId, method, path, exchange).catch((error: unknown) => {
+      // The screen's next try goes without the pass, so that its holder can join again.
+      if (isRefusal(error, PROBLEMS.sessionRejected.key)) this.setPassUse(actorId, 'retired');
+      throw error;
+    });
   };
 
   /** Only our own server's rejection of the token that is still in use ends a session. */
@@ -48,10 +51,8 @@ export class Sessions {
     try {
       return await this.http(method, path, { ...exchange, token });
     } catch (error) {
-      if (isRefusal(error, PROBLEMS.sessionRejected.key) && this.current.tokens[actorId] === token) {
-        if (actorId === this.current.user?.id) await this.end();
-        else this.setPassUse(actorId, 'retired');
-      }
+      const isInUse = actorId === this.current.user?.id && token === this.current.tokens[actorId];
+      if (isInUse && isRefusal(error, PROBLEMS.sessionRejected.key)) await this.end();
       throw error;
     }
   }

@@ -5,6 +5,15 @@ import { vault } from '../session/vault';
 import { authorizedSocket } from './authorizedSocket';
 import { createClient } from './client';
 import { newId } from './newId';
+import type { Clock } from './ports';
+
+export const deviceClock: Clock = {
+  now: () => Date.now(),
+  after(ms, run) {
+    const timer = setTimeout(run, ms);
+    return () => clearTimeout(timer);
+  },
+};
 
 export const client = createClient({
   serverUrl,
@@ -13,13 +22,7 @@ export const client = createClient({
   newId,
   random: Math.random,
   fetch: (url, init) => fetch(url, init),
-  clock: {
-    now: () => Date.now(),
-    after(ms, run) {
-      const timer = setTimeout(run, ms);
-      return () => clearTimeout(timer);
-    },
-  },
+  clock: deviceClock,
   openSocket(url, token, listener) {
     const socket = authorizedSocket(url, token);
     socket.onmessage = ({ data }) => listener.onMessage(data);

@@ -18,6 +18,9 @@ const BATCH_SIZE = 100;
 /** An event can trail its acknowledgement, or the event after it. */
 const EVENT_PATIENCE_MS = 500;
 
+/** A guest cannot sign in again, so a rejected token ends their queue, but only if it goes on being rejected. */
+const GUEST_GRACE_MS = 10 * 60_000;
+
 const isMalformed = (error: unknown): error is ApiError =>
   isRefusal(error) && (error.status === 400 || error.status === 413);
 
@@ -32,6 +35,7 @@ export class Courier {
   private stale = false;
   private announced = -1;
   private arrived = false;
+  private rejectedSince: number | null = null;
   private batchSize = BATCH_SIZE;
   private request: AbortController | null = null;
   private cancelPatience: Cancel | null = null;
@@ -103,6 +107,7 @@ export class Courier {
       for (let step = this.nextStep(); step; step = this.nextStep()) {
         await step();
         this.backoff.reset();
+        this.rejectedSince = null;
       }
     } catch (failure) {
       if (!this.stopped) this.retryLater();
@@ -190,9 +195,13 @@ export class Courier {
       takeSnapshot(round);
     } catch (error) {
       const absence = this.absenceFrom(error);
-      if (absence) return this.inbox.takeAbsence(absence);
-      this.stale = true;
-      throw error;
+      if (!absence) {
+        this.stale = true;
+        throw error;
+      }
+      this.inbox.takeAbsence(absence);
+      // The account may be in the round even though its guest is not.
+      if (this.parts.sessions.current.user) this.parts.sessions.setPassUse(this.id.actorId, 'retired');
     }
   }
 
@@ -241,13 +250,16 @@ export class Courier {
     }
   }
 
-  /** A user whose token is rejected can sign in again and send their queue. A guest cannot. */
   private absenceFrom(error: unknown): 'gone' | 'notMember' | null {
     if (this.stopped) return null;
     if (isRefusal(error, PROBLEMS.roundNotFound.key)) return 'gone';
-    const isGuest = passOf(this.parts.sessions.current, this.id.actorId) !== undefined;
-    const rejected = isGuest && isRefusal(error, PROBLEMS.sessionRejected.key);
-    return rejected || isRefusal(error, PROBLEMS.notMember.key) ? 'notMember' : null;
+    if (isRefusal(error, PROBLEMS.notMember.key)) return 'notMember';
+    if (!isRefusal(error, PROBLEMS.sessionRejected.key)) return null;
+    const now = this.parts.ports.clock.now();
+    this.rejectedSince ??= now;
+    return this.replica.pending.length === 0 || now - this.rejectedSince > GUEST_GRACE_MS
+      ? 'notMember'
+      : null;
   }
 
   /** A reply that comes after its user has signed out is thrown away. */

@@ -137,3 +137,14 @@ test('a round that was never fetched says that it cannot be reached, then loads 
   await world.pass(16_000);
   expect(spare.round.status).toBe('live');
 });
+
+test('a server that has gone back to a backup is believed', async () => {
+  const { ana } = await world.twoPhones();
+  const backup = await world.serverRound();
+  ana.score('A', 1, 4);
+  await world.pass();
+  ana.network.proxy = () => ({ status: 200, text: JSON.stringify({ round: backup }) });
+  ana.client.networkChanged(false);
+  await world.pass();
+  expect(ana.round).toEqual(backup);
+});

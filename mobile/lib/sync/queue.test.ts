@@ -156,6 +156,31 @@ describe('on a bad connection', () => {
     await world.pass(20_000);
     expect([await firstThree(), ana.unsent]).toEqual([[4, 5, 6], 0]);
   });
+
+  test.each([
+    ['for a minute drops nothing', 60_000, [4, 5, 6], 0],
+    ['for good shows the queue as not counted', 11 * 60_000, [null, null, null], 3],
+  ])('a guest’s token that is rejected %s', async (_, ms, scores, refused) => {
+    const { ben } = await world.twoPhones();
+    ben.network.proxy = () => ({ status: 401, text: problem('session.rejected') });
+    enterThree(ben);
+    ben.client.networkChanged(false);
+    await world.pass(ms);
+    ben.network.proxy = () => undefined;
+    await world.pass(20_000);
+    expect([await firstThree(), ben.unsent, ben.refused.length]).toEqual([scores, 0, refused]);
+  });
+
+  test('a change that makes its whole batch unreadable is found and refused alone', async () => {
+    const { ben } = await world.twoPhones();
+    const isRefused = (request: string) => /\/ws|"strokes":5/.test(request);
+    ben.network.proxy = (request) =>
+      isRefused(request) ? { status: 400, text: problem('input.invalid') } : undefined;
+    ben.client.networkChanged(false);
+    enterThree(ben);
+    await world.pass();
+    expect([await firstThree(), ben.unsent, ben.refused.length]).toEqual([[4, null, 6], 0, 1]);
+  });
 });
 
 describe('when storage is full', () => {
@@ -228,7 +253,7 @@ describe('refusals', () => {
     await world.pass();
     ben.setSignal(true);
     await world.pass();
-    expect([ben.round, ben.replica?.absence ?? 'notMember', ben.refused.length]).toEqual([null, absence, 3]);
+    expect([ben.round, ben.replica?.absence, ben.refused.length]).toEqual([null, absence, 3]);
     expect([ben.network.sockets.size, ben.storage.keysWith('/round/')]).toEqual([0, []]);
   });
 });

@@ -20,7 +20,7 @@ export class Network {
   /** The delay of each copy that arrives: none for a dropped message, two for a repeated one. */
   fate: (message: Message) => number[] = () => [LATENCY_MS];
   /** Stands between the phone and the server, as a proxy or a captive portal would. */
-  proxy: (path: string) => { status: number; text: string } | undefined = () => undefined;
+  proxy: (request: string) => { status: number; text: string } | undefined = () => undefined;
   readonly log: Message[] = [];
   readonly sockets = new Set<{ close(): void }>();
 
@@ -39,20 +39,17 @@ export class Network {
     new Promise((resolve, reject) => {
       signal?.addEventListener('abort', () => reject(new Error('Aborted')));
       if (!this.signal) return reject(new Error('No signal'));
-      const { pathname } = new URL(url);
+      const request = `${init.method} ${new URL(url).pathname} ${init.body ?? ''}`;
       const answer = async () => {
         const response = await fetch(url, init);
         return { status: response.status, text: await response.text() };
       };
-      this.carry(
-        { direction: 'up', by: 'http', text: `${init.method} ${pathname} ${init.body ?? ''}` },
-        async () => {
-          const { status, text } = this.proxy(pathname) ?? (await answer());
-          this.carry({ direction: 'down', by: 'http', text }, () =>
-            resolve({ status, text: async () => text }),
-          );
-        },
-      );
+      this.carry({ direction: 'up', by: 'http', text: request }, async () => {
+        const { status, text } = this.proxy(request) ?? (await answer());
+        this.carry({ direction: 'down', by: 'http', text }, () =>
+          resolve({ status, text: async () => text }),
+        );
+      });
     });
 
   openSocket = (url: string, token: string, listener: SocketListener) => {
@@ -74,7 +71,7 @@ export class Network {
     };
     const handshake = async () => {
       if (conversation || !this.sockets.has(socket)) return;
-      const session = !this.proxy('/ws') && (await findSession(services.db, token));
+      const session = !this.proxy('GET /ws') && (await findSession(services.db, token));
       const roundId = new URL(url).searchParams.get('roundId');
       const start = session && (await admit(services, session, roundId).catch(() => null));
       if (start) conversation = start(peer);

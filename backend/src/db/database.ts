@@ -16,7 +16,7 @@ interface Rows extends PgQueryResultHKT {
  */
 export type Db = PgDatabase<Rows>;
 
-/** Plain SQL. PostgreSQL plans a named statement once for each connection. */
+/** Plain SQL that must be quick. PostgreSQL plans a named statement once for each connection. */
 export interface Statement {
   name?: string;
   text: string;

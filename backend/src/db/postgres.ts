@@ -14,6 +14,9 @@ export const connectionOptions = (connectionString: string): pg.ClientConfig => 
   idle_in_transaction_session_timeout: 30_000,
 });
 
+/** Scores queue behind these statements, so a connection that has silently died must not be waited for. */
+const GIVE_UP = { query_timeout: 10_000 };
+
 export function openPostgres(url: string, poolSize: number, log: Log): Database {
   const pool = new pg.Pool({ ...connectionOptions(url), max: poolSize });
   // Unheard, either error would end the process. The pool replaces the connection by itself.
@@ -27,5 +30,9 @@ export function openPostgres(url: string, poolSize: number, log: Log): Database 
     const connection: Db = drizzle({ client, casing: 'snake_case' });
     return connection.transaction(work, options).finally(() => client.release());
   };
-  return { db, query: (statement) => pool.query<never>(statement), close: () => pool.end() };
+  return {
+    db,
+    query: (statement) => pool.query<never>({ ...statement, ...GIVE_UP }),
+    close: () => pool.end(),
+  };
 }

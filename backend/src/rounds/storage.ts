@@ -4,12 +4,9 @@ import { isMember } from '@carryover/core/round/access';
 import { applyEvent, type RoundEvent } from '@carryover/core/round/events';
 import type { Round } from '@carryover/core/round/round';
 import { and, eq, inArray, isNotNull, lt, sql } from 'drizzle-orm';
-import { type Database, type Db, isUniqueViolation } from '../db/database';
+import type { Db } from '../db/database';
 import { roundChanges, rounds, roundUsers } from '../db/schema/rounds';
 import type { Draft } from './draft';
-
-/** Bounds the events that a load replays on top of the snapshot. */
-const SNAPSHOT_EVERY = 128;
 
 export interface Loaded {
   round: Round | null;
@@ -57,42 +54,6 @@ export async function earlierAnswers(tx: Db, roundId: string, changeIds: string[
     .from(roundChanges)
     .where(and(eq(roundChanges.roundId, roundId), inArray(changeId, changeIds)));
   return rows.map(({ error, ...result }) => (error ? { ...result, error } : result));
-}
-
-/**
- * The short way to store scores: one statement, which writes only if the round is still at the draft's
- * starting revision and has seen none of its changes. False means that nothing was written.
- */
-export async function appendScores(database: Database, { before, round, records }: Draft): Promise<boolean> {
-  if (!before || !round) return false;
-  const snapshotsUpTo = ({ revision }: Round): number => Math.floor(revision / SNAPSHOT_EVERY);
-  if (snapshotsUpTo(round) > snapshotsUpTo(before)) return false;
-  try {
-    const { rows } = await database.query({
-      name: 'append-scores',
-      text: `
-        with moved as (
-          update rounds set revision = $3
-          where id = $1 and revision = $2
-            and not exists (select from round_changes where round_id = $1 and change_id = any($4))
-          returning id)
-        insert into round_changes (round_id, change_id, status, revision, error, event)
-        select id, c.* from moved,
-          json_to_recordset($5::text::json) as c("changeId" text, status text, revision int, error json, event json)
-        returning revision`,
-      values: [
-        round.id,
-        before.revision,
-        round.revision,
-        records.map((r) => r.changeId),
-        JSON.stringify(records),
-      ],
-    });
-    return rows.length > 0;
-  } catch (error) {
-    if (isUniqueViolation(error)) return false;
-    throw error;
-  }
 }
 
 function userRows(round: Round | null): (typeof roundUsers.$inferInsert)[] {

@@ -5,13 +5,15 @@ import type { Edit } from '@carryover/core/round/changes';
 import type { RoundEvent } from '@carryover/core/round/events';
 import type { Round } from '@carryover/core/round/round';
 import { LRUCache } from 'lru-cache';
+import { batched } from '../db/batched';
 import type { Database, Db } from '../db/database';
 import type { Bus } from '../realtime/bus';
 import { freezeStats } from '../stats/freeze';
+import { appendScores } from './appendScores';
 import { Draft } from './draft';
 import { type AddressedNotice, noticesFor } from './notices';
 import { refusal } from './refusal';
-import { appendScores, loadRound, lockRound, roundIdsMentioning, saveDraft } from './storage';
+import { loadRound, lockRound, roundIdsMentioning, saveDraft } from './storage';
 import { Turns } from './turns';
 
 /** Counted in cells and history lines, each some hundred bytes: about 12,000 foursomes. */
@@ -36,6 +38,7 @@ interface StoreEvents {
 
 export class RoundStore extends EventEmitter<StoreEvents> {
   private readonly turns = new Turns();
+  private readonly append = batched((drafts: Draft[]) => appendScores(this.database, drafts));
   private readonly cache = new LRUCache<string, Round>({
     maxSize: CACHE_SIZE,
     sizeCalculation: (round) => 20 + round.players.length * round.holes + round.history.length,
@@ -93,7 +96,7 @@ export class RoundStore extends EventEmitter<StoreEvents> {
     return this.turns.take(roundId, async () => {
       const draft = new Draft(roundId, this.lastKnown(roundId) ?? null);
       const result = guess(draft);
-      if (result === undefined || !(await appendScores(this.database, draft))) return this.transaction(work);
+      if (result === undefined || !(await this.append(draft))) return this.transaction(work);
       this.announce(draft);
       return result;
     });
@@ -113,7 +116,8 @@ export class RoundStore extends EventEmitter<StoreEvents> {
       tx,
       draft,
       roundsOf: async (userId) => {
-        const locked = await Promise.all((await roundIdsMentioning(tx, userId)).map(draft));
+        const locked: Draft[] = [];
+        for (const roundId of await roundIdsMentioning(tx, userId)) locked.push(await draft(roundId));
         return locked.flatMap(({ round }) => round ?? []);
       },
       edit: async (roundId, actorId, edit) => {

@@ -12,7 +12,7 @@ import { RATES } from './limits';
 import { requirePhone } from './people';
 import { findUser, hasPhone, ownerOfPhone, unclaimedPlaceholders } from './users';
 
-export interface Proof {
+interface Proof {
   placeholderId: string;
   witnessId: string;
 }

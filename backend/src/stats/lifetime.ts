@@ -9,6 +9,7 @@ import {
   type Trend,
 } from '@carryover/core/protocol/stats';
 import type { GameType } from '@carryover/core/round/card';
+import { displayNames } from '@carryover/core/round/names';
 import { and, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { users } from '../db/schema/accounts';
@@ -48,15 +49,16 @@ export async function lifetimeStats(db: Db, userId: string): Promise<StatsReply>
   const results = played.map(({ result }) => result);
   const opponents = moneyTotals(results.map((result) => result.opponents));
   const people = await db
-    .select({ id: users.id, name: users.name })
+    .select({ playerId: users.id, name: users.name })
     .from(users)
     .where(
       inArray(
         users.id,
         opponents.map(([id]) => id),
       ),
-    );
-  const names = new Map(people.map(({ id, name }) => [id, name]));
+    )
+    .orderBy(users.createdAt, users.id);
+  const names = displayNames(people);
   const count = (kind: keyof ScoreCounts): number =>
     results.reduce((sum, { scoring }) => sum + scoring[kind], 0);
   return {

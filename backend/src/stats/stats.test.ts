@@ -93,3 +93,17 @@ test('the rounds behind each figure add up to it, across pages', async () => {
     expect(opponent).toMatchObject(await behind(`opponent=${opponent.id}`));
   for (const game of stats.games) expect(game).toMatchObject(await behind(`game=${game.type}`));
 });
+
+test('two opponents called Mike are told apart', async () => {
+  const [ana, first, second] = [
+    await server.signUp('Ana'),
+    await server.signUp('Mike'),
+    await server.signUp('Mike'),
+  ];
+  await playRound(ana, [ana, second], { Ana: [3], Mike: [4] });
+  await playRound(ana, [ana, first], { Ana: [5], Mike: [4] });
+  expect((await statsOf(ana)).opponents).toMatchObject([
+    { id: second.id, name: 'Mike (2)', cents: 500 },
+    { id: first.id, name: 'Mike (1)', cents: -500 },
+  ]);
+});

@@ -234,7 +234,7 @@ test('bad input gets a message beside its field, and nothing typed is lost', asy
 
 test('a number shows its account first, and a new number makes a placeholder', async ({ api, phone }) => {
   const [ana, sam] = [await api.signUp(), await api.signUp('Samuel Ortiz', { homeClub: 'Seaview' })];
-  const page = await phone({ user: ana, path: '/new-round' });
+  const page = await phone({ user: ana, path: '/new-round', size: 'small' });
   const addByPhone = async (name, number) => {
     await field(page, 'Name').fill(name);
     await field(page, 'Phone (optional)').fill(number);
@@ -243,6 +243,7 @@ test('a number shows its account first, and a new number makes a placeholder', a
   await button(page, 'Players').click();
   await addByPhone('Sam', sam.phone.slice(2));
   await expect(page.getByRole('alert')).toContainText(/Samuel Ortiz.*Seaview/);
+  await expect(button(page, 'Not them')).toBeInViewport();
   await screenshots(page, 'setup-match');
   await button(page, 'Not them').click();
   await expect(button(page, /^Remove Sam/)).toHaveCount(0);

@@ -42,7 +42,7 @@ export function HoleGrid({ text, problem, onChange }: HoleGridProps): ReactEleme
   const inputs = useRef(new Map<string, TextInput | null>());
   // The cell with the cursor shows only what is typed into it, so the first key replaces its value.
   const [cursor, setCursor] = useState<{ cell: string; was: string; typed: string } | null>(null);
-  useEffect(() => inputs.current.get(problem?.field ?? '')?.focus(), [problem]);
+  useEffect(() => void inputs.current.get(problem?.field ?? '')?.focus(), [problem]);
   const holes = holeNumbers(text);
   const split = Math.ceil(holes.length / 2);
 

@@ -49,7 +49,7 @@ export function NewRound({ user }: { user: Profile }): ReactElement {
   const reviewed = review(draft);
   // Nobody gets past a step that has something wrong with it.
   const step = 'problem' in reviewed ? Math.min(draft.step, reviewed.step) : draft.step;
-  useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [step]);
+  useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [step]);
 
   const withCourseKept = (old: Draft): Draft => ({ ...old, courseName: text.courseName });
 
@@ -78,6 +78,10 @@ export function NewRound({ user }: { user: Profile }): ReactElement {
     },
   });
 
+  // What an added player is waiting on may be below the fold.
+  const waitingOn = entry.query ?? entry.refusal;
+  useEffect(() => void (waitingOn && scroller.current?.scrollToEnd()), [waitingOn]);
+
   const editGames: EditGames = (edit) => {
     if ('problem' in reviewed) return reviewed.problem;
     const outcome = rehearse(reviewed.round, edit, user.id);
@@ -91,7 +95,7 @@ export function NewRound({ user }: { user: Profile }): ReactElement {
     // A player who was typed in but not yet added is not left behind.
     const hasTyped =
       step === STEPS.players && Object.values(entry.form.getValues()).some((value) => value.trim() !== '');
-    if (hasTyped && !(await entry.submit())) return scroller.current?.scrollToEnd();
+    if (hasTyped && !(await entry.submit())) return;
     if (step < STEPS.games || 'problem' in reviewed) return goTo(step + 1, withCourseKept);
     const created = createRound(reviewed.setup);
     if (created.status === 'refused') return setProblem(created.error);

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { GAMES } from '../games/index';
 import type { Problem } from '../protocol/problem';
-import type { Card, Game, GameType } from '../round/card';
+import type { Card, Game, GameOptions, GameType } from '../round/card';
 import { blankRow } from '../round/edits/seating';
 import { parseCourseName, parseName } from '../round/fields';
 import { roundFileProblem } from '../round/roundFile';
@@ -47,7 +47,7 @@ const optionsSchema = z.strictObject({
   carryover: z.boolean().optional(),
   offLow: z.boolean().optional(),
   everyone: z.boolean().optional(),
-});
+} satisfies Record<keyof GameOptions, z.ZodType>);
 
 export const gameSchema = z
   .object({

@@ -1,8 +1,7 @@
 // Picks who is in a game and, where it has sides, who is on which.
-import { GAMES } from '@carryover/core/games/index';
+import { GAMES, playersOf } from '@carryover/core/games/index';
 import { foursomeNumbers } from '@carryover/core/round/access';
 import { shortNames } from '@carryover/core/round/names';
-import { playersOf } from '@carryover/core/games/index';
 import { unplayable } from '@carryover/core/round/readiness';
 import type { Seat } from '@carryover/core/round/round';
 import { type ReactElement, useState } from 'react';

@@ -10,6 +10,7 @@ async function addGuest(page, name, handicap = '') {
   await field(page, 'Handicap').fill(handicap);
   await button(page, 'Add guest').click();
   await expect(field(page, 'Name')).toHaveValue('');
+  await expect(button(page, 'Add guest')).toBeInViewport({ ratio: 0.9 });
 }
 
 async function toGames(page, guests) {
@@ -266,7 +267,7 @@ test('a number shows its account first, and a new number makes a placeholder', a
 
 test('five players make groups of three and two, and a group of five is refused', async ({ api, phone }) => {
   const ana = await api.signUp();
-  const page = await phone({ user: ana, path: '/new-round' });
+  const page = await phone({ user: ana, path: '/new-round', size: 'small' });
   await toGames(page, ['Ben', 'Cy', 'Dee', 'Eli']);
   await button(page, 'Change 5 players').click();
   await screenshots(page, 'setup-groups');

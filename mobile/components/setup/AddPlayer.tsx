@@ -1,6 +1,6 @@
 // The ways to add a player: a past partner, a contact, a name and number, or a guest's name alone.
 import { parseHandicap, parseName, roundHandicap } from '@carryover/core/round/fields';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { ContactSearch } from '@/components/friends/ContactSearch';
@@ -29,12 +29,30 @@ export function AddPlayer(roster: Roster): ReactElement {
   return <AddPlayerFields entry={usePlayerForm(roster)} />;
 }
 
-export function AddPlayerFields({ entry }: { entry: PlayerForm }): ReactElement {
+interface AddPlayerFieldsProps {
+  entry: PlayerForm;
+  /** A player was added above the form, or a question under it, so its end may now be out of sight. */
+  onGrow?: () => void;
+}
+
+export function AddPlayerFields({ entry, onGrow }: AddPlayerFieldsProps): ReactElement {
   const { form, add, dropQuery } = entry;
   const { control, setFocus } = form;
   const { handicap = '', phone } = useWatch({ control });
   const rounding = roundingNote(handicap);
   const shared = { control, onChangeText: dropQuery };
+
+  const count = entry.players.length;
+  const lastCount = useRef(count);
+  const cue = entry.query ?? entry.refusal;
+  const grew = useEffectEvent(() => onGrow?.());
+  useEffect(() => {
+    const hasGrown = count > lastCount.current || cue !== null;
+    lastCount.current = count;
+    if (!hasGrown) return;
+    const frame = requestAnimationFrame(() => grew());
+    return () => cancelAnimationFrame(frame);
+  }, [count, cue]);
 
   async function submit(): Promise<void> {
     if (await entry.submit()) setFocus('name');
@@ -43,6 +61,15 @@ export function AddPlayerFields({ entry }: { entry: PlayerForm }): ReactElement 
   return (
     <>
       <PastPartners entry={entry} />
+      <ContactSearch
+        onPick={({ name, phone: number, person }) =>
+          add(
+            person
+              ? { name: person.name, userId: person.id, handicap: null }
+              : { name, phone: number, handicap: null },
+          )
+        }
+      />
       <Section label="Someone new">
         <View style={styles.line}>
           <FormField
@@ -104,15 +131,6 @@ export function AddPlayerFields({ entry }: { entry: PlayerForm }): ReactElement 
           </Text>
         )}
       </Section>
-      <ContactSearch
-        onPick={({ name, phone: number, person }) =>
-          add(
-            person
-              ? { name: person.name, userId: person.id, handicap: null }
-              : { name, phone: number, handicap: null },
-          )
-        }
-      />
     </>
   );
 }

@@ -78,10 +78,6 @@ export function NewRound({ user }: { user: Profile }): ReactElement {
     },
   });
 
-  // What an added player is waiting on may be below the fold.
-  const waitingOn = entry.query ?? entry.refusal;
-  useEffect(() => void (waitingOn && scroller.current?.scrollToEnd()), [waitingOn]);
-
   const editGames: EditGames = (edit) => {
     if ('problem' in reviewed) return reviewed.problem;
     const outcome = rehearse(reviewed.round, edit, user.id);
@@ -154,7 +150,7 @@ export function NewRound({ user }: { user: Profile }): ReactElement {
       {step === STEPS.players && (
         <>
           <DraftPlayers draft={draft} update={update} />
-          <AddPlayerFields entry={entry} />
+          <AddPlayerFields entry={entry} onGrow={() => scroller.current?.scrollToEnd()} />
           <Text variant="detail">Others can join by code or QR once you reach the lobby.</Text>
         </>
       )}

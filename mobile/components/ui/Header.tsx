@@ -29,18 +29,22 @@ export function Header({ title, back = {}, right }: HeaderProps): ReactElement {
   return (
     <View style={styles.bar}>
       <View style={styles.side}>
-        {back && (
-          <Button
-            variant="link"
-            title={`← ${back.label ?? 'Back'}`}
-            onPress={back.onPress ?? (() => goBack(back.href))}
-          />
-        )}
+        <View style={styles.controls}>
+          {back && (
+            <Button
+              variant="link"
+              title={`← ${back.label ?? 'Back'}`}
+              onPress={back.onPress ?? (() => goBack(back.href))}
+            />
+          )}
+        </View>
       </View>
       <Text variant="row" heading={1} numberOfLines={1} center style={styles.title}>
         {title}
       </Text>
-      <View style={[styles.side, styles.right]}>{right}</View>
+      <View style={[styles.side, styles.right]}>
+        <View style={[styles.controls, styles.right]}>{right}</View>
+      </View>
     </View>
   );
 }
@@ -58,7 +62,9 @@ export function LargeHeader({ title, right }: Omit<HeaderProps, 'back'>): ReactE
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: TAP_SIZE, paddingHorizontal: space.md },
-  side: { flexGrow: 1, flexShrink: 0, minWidth: 84, flexDirection: 'row', alignItems: 'center' },
+  side: { flexGrow: 1, flexShrink: 0, flexDirection: 'row' },
+  // Equal widths on both sides keep the title in the middle.
+  controls: { minWidth: 72, flexDirection: 'row', alignItems: 'center' },
   right: { justifyContent: 'flex-end' },
   title: { flexShrink: 1, fontSize: 16, paddingHorizontal: space.xs },
   large: { paddingHorizontal: space.gutter, marginTop: space.md, gap: space.row },

@@ -188,3 +188,33 @@ test('a guest’s pass opens no other round, and no Home', async ({ api, phone }
   await page.goto('/my-stats');
   await expect(field(page, 'Password')).toBeVisible();
 });
+
+test('a guest who holds a seat is not offered another under a new code', async ({ api, phone }) => {
+  const ana = await api.signUp('Ana');
+  const round = await api.createRound(ana, { start: false });
+  const guest = await api.join(null, round, { playerId: 'Ben' });
+  await api.call(ana, 'POST', `/rounds/${round.id}/code`, {});
+  await expectInLobbyAs(await phone({ guest, path: linkTo(await api.getRound(ana, round)) }), 'Ben');
+});
+
+test('a guest’s link leads back to the seat when the server cannot be reached', async ({ api, phone }) => {
+  const round = await api.createRound(await api.signUp('Ana'), { start: false });
+  const page = await phone({ path: linkTo(round), context: { serviceWorkers: 'allow' } });
+  await openSeat(page, 'Ben').tap();
+  await expectInLobbyAs(page, 'Ben');
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.context().setOffline(true);
+  await page.goto(linkTo(round));
+  await expectInLobbyAs(page, 'Ben');
+});
+
+test('in a full round the refusal is in view, however long the list of names', async ({ api, phone }) => {
+  const ana = await api.signUp('Ana');
+  const players = [ana, ...Array.from({ length: 63 }, (_, index) => `Player ${index + 2}`)];
+  const page = await phone({ size: 'small', path: linkTo(await api.createRound(ana, { players })) });
+  await joinAsGuest(page, 'Zed');
+  await expect(page.getByRole('alert')).toContainText('64 players');
+  await expect(page.getByRole('alert')).toBeInViewport();
+  await expect(field(page, 'Your name')).toHaveValue('Zed');
+  await screenshots(page, 'link-full');
+});

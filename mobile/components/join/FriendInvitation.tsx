@@ -5,10 +5,10 @@ import { invitationHeading, invitePath } from '@carryover/core/round/invitation'
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
 import { detour } from '@/lib/links/paths';
 import { useUser } from '@/lib/session/useSession';
 import { InvitationScreen } from './InvitationScreen';
+import { Notice } from './Notice';
 import { OpenInApp } from './OpenInApp';
 
 export function FriendInvitation({ token, invite }: InvitePreviewReply & { token: string }): ReactElement {
@@ -19,12 +19,10 @@ export function FriendInvitation({ token, invite }: InvitePreviewReply & { token
       heading={invitationHeading(invitedBy)}
       foot={<OpenInApp link={{ inviteToken: token }} />}
     >
-      <Text variant="heading" heading={2} center>
-        {roundFinished ? PROBLEMS.roundFinished.message : `Welcome, ${name}`}
-      </Text>
-      <Text tone="secondary" center>
-        {`Rounds that ${invitedBy} scores for you go into your stats once you have an account with the same phone number.`}
-      </Text>
+      <Notice
+        title={roundFinished ? PROBLEMS.roundFinished.message : `Welcome, ${name}`}
+        message={`Sign up with the number that ${invitedBy} has for you, and your rounds together count in your stats.`}
+      />
       {user ? (
         <>
           <Button

@@ -13,17 +13,19 @@ interface InvitationScreenProps {
   heading: InvitationHeading;
   /** Other ways on, at the foot of the page. */
   foot?: ReactNode;
+  /** Pinned, so that it is seen from anywhere in a long list of names. */
+  failure?: ReactNode;
   children: ReactNode;
 }
 
-export function InvitationScreen({ heading, foot, children }: InvitationScreenProps): ReactElement {
+export function InvitationScreen({ heading, foot, failure, children }: InvitationScreenProps): ReactElement {
   const back = (
     <View style={styles.top}>
       {router.canGoBack() && <Button variant="link" title="← Back" onPress={router.back} />}
     </View>
   );
   return (
-    <Screen title={heading.title} header="none" banner={back}>
+    <Screen title={heading.title} header="none" banner={back} footer={failure}>
       <View style={styles.heading}>
         <Text variant="label" center>
           {heading.lead}

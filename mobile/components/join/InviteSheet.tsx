@@ -7,10 +7,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Segmented } from '@/components/ui/Segmented';
 import { Sheet } from '@/components/ui/Sheet';
-import { ErrorText, Loading, Retry } from '@/components/ui/States';
+import { Loading, Retry } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { problemOf } from '@/lib/api/errors';
-import { isFinal, joiningApi } from '@/lib/api/joining';
+import { joiningApi } from '@/lib/api/joining';
 import { peekRound } from '@/lib/round/actions';
 import { composeText } from '@/lib/sms/composeText';
 import { QrPlate } from './QrPlate';
@@ -32,7 +32,6 @@ function Invitation({ invitee, channel }: { invitee: Invitee; channel: Channel }
     queryFn: () => joiningApi.invite({ ...invitee, channel }),
     staleTime: Infinity,
   });
-  if (isFinal(error)) return <ErrorText>{problemOf(error).message}</ErrorText>;
   if (error) return <Retry message={problemOf(error).message} busy={isFetching} onRetry={refetch} />;
   if (!data) return <Loading label="Making the link" />;
 

@@ -8,7 +8,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Card';
-import { Empty, Loading } from '@/components/ui/States';
+import { Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { detour, roundPath } from '@/lib/links/paths';
 import { useJoin } from '@/lib/links/useJoin';
@@ -16,6 +16,7 @@ import { useOnce } from '@/lib/links/useOnce';
 import { useUser } from '@/lib/session/useSession';
 import { InvitationScreen } from './InvitationScreen';
 import { JoinFailure } from './JoinFailure';
+import { Notice } from './Notice';
 
 type Invite = InvitePreviewReply['invite'];
 
@@ -60,10 +61,11 @@ export function SeatInvitation({ token, invite, seat, unanswered }: SeatInvitati
     }
     if (!isOpen) {
       return (
-        <Empty
-          title={`${name}’s seat is taken`}
-          message={`If that was you on another phone, ask ${invitedBy} or anyone in your group to free the seat.`}
-        >
+        <>
+          <Notice
+            title={`${name}’s seat is taken`}
+            message={`If that was you on another phone, ask ${invitedBy} or anyone in your group to free the seat.`}
+          />
           <Button variant="neutral" title="Check again" onPress={joining.lookAgain} />
           {!user && (
             <Button
@@ -72,16 +74,17 @@ export function SeatInvitation({ token, invite, seat, unanswered }: SeatInvitati
               onPress={() => router.push(detour('/sign-in', { next: invitePath(token) }))}
             />
           )}
-        </Empty>
+        </>
       );
     }
     if (joining.isError) return <JoinFailure joining={joining} />;
     if (isTheirs || joining.isPending) return <Loading label="Taking your seat" />;
     return (
-      <Empty title={`This link is for ${name}`} message={`You are signed in as ${user?.name}.`}>
+      <>
+        <Notice title={`This link is for ${name}`} message={`You are signed in as ${user?.name}.`} />
         <Button title={`I’m ${name}: take the seat →`} onPress={() => joining.mutate({})} />
         <Button variant="neutral" title="Not me" onPress={() => router.replace('/')} />
-      </Empty>
+      </>
     );
   }
 

@@ -12,7 +12,6 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { Empty } from '@/components/ui/States';
 import { type JoinLink, pathOf } from '@/lib/links/joinLink';
 import { detour, roundPath } from '@/lib/links/paths';
 import { type SeatChoice, useJoin } from '@/lib/links/useJoin';
@@ -23,6 +22,7 @@ import { useColors } from '@/lib/theme';
 import { InvitationScreen } from './InvitationScreen';
 import { JoinFailure } from './JoinFailure';
 import { NewGuest } from './NewGuest';
+import { Notice } from './Notice';
 import { OpenInApp } from './OpenInApp';
 
 /** The round whose page was left to sign in. Its visitor has already said that they want to play. */
@@ -53,6 +53,7 @@ export function SeatPicker({ link, preview, unanswered }: SeatPickerProps): Reac
   }
 
   const heading = invitationHeading(organizerName, preview);
+  const failure = joining.isError && <JoinFailure joining={joining} />;
   const foot = (
     <>
       <OpenInApp link={link} />
@@ -61,13 +62,12 @@ export function SeatPicker({ link, preview, unanswered }: SeatPickerProps): Reac
   );
   if (!preview.joiningOpen) {
     return (
-      <InvitationScreen heading={heading} foot={foot}>
-        <Empty
+      <InvitationScreen heading={heading} foot={foot} failure={failure}>
+        <Notice
           title={PROBLEMS.joiningClosed.message}
           message={`Ask ${organizerName} to open it again, or to send you a personal link.`}
-        >
-          <Button variant="neutral" title="Check again" onPress={joining.lookAgain} />
-        </Empty>
+        />
+        <Button variant="neutral" title="Check again" onPress={joining.lookAgain} />
       </InvitationScreen>
     );
   }
@@ -77,8 +77,7 @@ export function SeatPicker({ link, preview, unanswered }: SeatPickerProps): Reac
   const names = displayNames(openSeats);
   const pendingSeat = joining.isPending ? (joining.variables.playerId ?? null) : undefined;
   return (
-    <InvitationScreen heading={heading} foot={foot}>
-      <JoinFailure joining={joining} />
+    <InvitationScreen heading={heading} foot={foot} failure={failure}>
       {seats.length > 0 && (
         <Section label="Tap your name">
           {seats.map((seat) => (

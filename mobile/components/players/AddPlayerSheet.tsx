@@ -2,7 +2,9 @@
 import type { Problem } from '@carryover/core/protocol/problem';
 import type { SeatDraft } from '@carryover/core/round/changes';
 import type { ReactElement } from 'react';
-import { AddPlayer } from '@/components/setup/AddPlayer';
+import { AddPlayerFields } from '@/components/setup/AddPlayer';
+import { usePlayerForm } from '@/components/setup/usePlayerForm';
+import { mayDiscard } from '@/components/ui/mayDiscard';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { submit } from '@/lib/round/actions';
@@ -18,12 +20,18 @@ export function AddPlayerSheet({ onClose }: { onClose: () => void }): ReactEleme
     return null;
   }
 
+  const entry = usePlayerForm({ players: round.players, onAdd: add });
+
+  async function cancel(): Promise<void> {
+    if (await mayDiscard(Object.values(entry.form.getValues()).some(Boolean))) onClose();
+  }
+
   return (
-    <Sheet title="Add a player" closeTitle="Cancel" onClose={onClose}>
+    <Sheet title="Add a player" closeTitle="Cancel" onClose={cancel}>
       {round.status === 'live' && (
         <Text variant="detail">A late arrival is in no bet until you add them to one under Games.</Text>
       )}
-      <AddPlayer players={round.players} onAdd={add} />
+      <AddPlayerFields entry={entry} />
     </Sheet>
   );
 }

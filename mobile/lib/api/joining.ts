@@ -14,11 +14,13 @@ import { request } from './request';
 export const isFinal = (error: unknown): boolean =>
   isRefusal(error) && error.status !== 429 && (error.status ?? 0) < 500;
 
+/** Given a `roundId`, a look-up speaks as this phone's guest in that round. */
 export const joiningApi = {
-  previewCode: (code: string): Promise<PreviewReply> => request('GET', `/codes/${encodeURIComponent(code)}`),
+  previewCode: (code: string, roundId?: string): Promise<PreviewReply> =>
+    request('GET', `/codes/${encodeURIComponent(code)}`, { roundId }),
 
-  previewInvite: (token: string): Promise<InvitePreviewReply> =>
-    request('GET', `/invites/${encodeURIComponent(token)}`),
+  previewInvite: (token: string, roundId?: string): Promise<InvitePreviewReply> =>
+    request('GET', `/invites/${encodeURIComponent(token)}`, { roundId }),
 
   join: (body: JoinRequest): Promise<JoinReply> => request('POST', '/rounds/join', { body }),
 

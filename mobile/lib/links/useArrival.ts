@@ -1,5 +1,10 @@
 // Where a link leads for whoever holds this phone: back to their seat, or to an invitation.
-import type { InvitePreviewReply, JoinRequest, PreviewReply } from '@carryover/core/protocol/joining';
+import type {
+  InvitePreviewReply,
+  JoinPreview,
+  JoinRequest,
+  PreviewReply,
+} from '@carryover/core/protocol/joining';
 import { type FetchQueryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { ApiError } from '@/lib/api/errors';
 import { joiningApi } from '@/lib/api/joining';
@@ -10,27 +15,35 @@ import { takeFirstPaint } from './firstPaint';
 import { type JoinLink, pathOf } from './joinLink';
 import { wayBackBy, wayBackTo } from './wayBack';
 
-export type Arrival =
-  { seatedIn: string } | ((PreviewReply | InvitePreviewReply) & { unanswered?: JoinRequest });
+type Reply = PreviewReply | InvitePreviewReply;
 
-async function lookUp(link: JoinLink, signedIn: boolean): Promise<PreviewReply | InvitePreviewReply> {
+type Arrival = { seatedIn: string } | (Reply & { unanswered?: JoinRequest });
+
+const ask = (link: JoinLink, roundId?: string): Promise<Reply> =>
+  'code' in link
+    ? joiningApi.previewCode(link.code, roundId)
+    : joiningApi.previewInvite(link.inviteToken, roundId);
+
+async function lookUp(link: JoinLink, signedIn: boolean, roundId?: string): Promise<Reply> {
   const painted = takeFirstPaint(pathOf(link));
-  // The page was asked for without a token, so its answer cannot know an account's rounds.
-  if (painted && !signedIn) {
-    if ('error' in painted) throw new ApiError('refused', painted.status, painted.error);
-    return painted.reply;
-  }
-  return 'code' in link ? joiningApi.previewCode(link.code) : joiningApi.previewInvite(link.inviteToken);
+  // The page was asked for without a token, so its answer cannot know whose round this is.
+  if (!painted || signedIn || roundId !== undefined) return ask(link, roundId);
+  if ('error' in painted) throw new ApiError('refused', painted.status, painted.error);
+  return painted.reply;
 }
 
+const previewIn = (reply: Reply): JoinPreview | undefined =>
+  'preview' in reply ? reply.preview : reply.invite.seat?.preview;
+
 async function arrive(link: JoinLink, signedIn: boolean): Promise<Arrival> {
-  const known = await wayBackBy(link);
-  if (known && peekRound(known.roundId)) return { seatedIn: known.roundId };
-  const reply = await lookUp(link, signedIn);
-  const preview = 'preview' in reply ? reply.preview : reply.invite.seat?.preview;
-  if (!preview) return reply;
-  const { roundId, isMember } = preview;
-  if (isMember || (hasGuestPass(roundId) && peekRound(roundId))) return { seatedIn: roundId };
+  const knownId = (await wayBackBy(link))?.roundId;
+  if (knownId && peekRound(knownId)) return { seatedIn: knownId };
+  let reply = await lookUp(link, signedIn, knownId);
+  const roundId = previewIn(reply)?.roundId;
+  if (roundId === undefined) return reply;
+  // A guest who came in by another link has a pass that could not be picked until now.
+  if (roundId !== knownId && hasGuestPass(roundId)) reply = await ask(link, roundId);
+  if (previewIn(reply)?.isMember) return { seatedIn: roundId };
   return { ...reply, unanswered: (await wayBackTo(roundId))?.unanswered };
 }
 

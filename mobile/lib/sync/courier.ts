@@ -1,43 +1,29 @@
 // Keeps one replica in step with the server: sends its queue in order, then fetches what it has missed.
 // One request is under way at a time, and only the server's verdict on a change takes it off the queue.
-import type { JoinReply } from '@carryover/core/protocol/joining';
-import { PROBLEMS, type Problem } from '@carryover/core/protocol/problem';
-import type { ChangeResult, ChangesReply, RoundReply } from '@carryover/core/protocol/rounds';
 import { seatOf } from '@carryover/core/round/access';
-import { type ApiError, garbled, isRefusal, unreachable } from '../api/errors';
-import type { Method } from '../api/http';
 import { passOf } from '../session/session';
 import { Backoff } from './backoff';
 import { Inbox } from './inbox';
 import type { Parts } from './parts';
 import type { Cancel } from './ports';
-import { idOf, type QueuedChange, type Replica, type ReplicaId, withChanges } from './replica';
+import { type Replica, type ReplicaId, withChanges } from './replica';
+import { RoundCalls } from './roundCalls';
 
 /** Small enough to get through on one bar of signal before the deadline. */
 const BATCH_SIZE = 100;
 /** An event can trail its acknowledgement, or the event after it. */
 const EVENT_PATIENCE_MS = 500;
 
-/** A guest cannot sign in again, so a rejected token ends their queue, but only if it goes on being rejected. */
-const GUEST_GRACE_MS = 10 * 60_000;
-
-const isMalformed = (error: unknown): error is ApiError =>
-  isRefusal(error) && (error.status === 400 || error.status === 413);
-
-const isFinal = (error: unknown): boolean =>
-  isRefusal(error) && error.status !== null && error.status < 500 && error.status !== 429;
-
 export class Courier {
   readonly inbox: Inbox;
+  readonly calls: RoundCalls;
   private readonly backoff: Backoff;
   private running: Promise<unknown> | null = null;
   private stopped = false;
   private stale = false;
   private announced = -1;
   private arrived = false;
-  private rejectedSince: number | null = null;
   private batchSize = BATCH_SIZE;
-  private request: AbortController | null = null;
   private cancelPatience: Cancel | null = null;
 
   constructor(
@@ -45,6 +31,7 @@ export class Courier {
     private readonly parts: Parts,
   ) {
     this.inbox = new Inbox(id, parts);
+    this.calls = new RoundCalls(id, parts);
     this.backoff = new Backoff(parts.ports);
   }
 
@@ -89,13 +76,9 @@ export class Courier {
     if (failure) throw failure;
   }
 
-  /** A request that left on a network which has since gone would only hold up the queue until its deadline. */
-  abandonRequest(): void {
-    this.request?.abort();
-  }
-
   stop(): void {
     this.stopped = true;
+    this.calls.stop();
     this.backoff.reset();
     this.cancelPatience?.();
   }
@@ -107,7 +90,6 @@ export class Courier {
       for (let step = this.nextStep(); step; step = this.nextStep()) {
         await step();
         this.backoff.reset();
-        this.rejectedSince = null;
       }
     } catch (failure) {
       if (!this.stopped) this.retryLater();
@@ -120,11 +102,12 @@ export class Courier {
   private nextStep(): (() => Promise<void>) | null {
     const { inbox, parts, id } = this;
     if (this.stopped) return null;
-    if (passOf(parts.sessions.current, id.actorId)?.use === 'adopting') return () => this.adopt();
+    const { use, accountId } = passOf(parts.sessions.current, id.actorId) ?? {};
+    if (use === 'adopting' && accountId) return () => this.adopt(accountId);
     if (inbox.unanswered().length > 0) return () => this.send();
     const missedSome = this.announced > inbox.revision || (inbox.behind && !parts.link.carries(id));
-    if (this.stale || missedSome) return () => this.fetchRound('GET', '');
-    if (this.arrived && this.seatLooksEmpty()) return () => this.takeSeat();
+    if (this.stale || missedSome) return () => this.fetchRound('read');
+    if (this.arrived && this.seatLooksEmpty()) return () => this.fetchRound('open');
     this.arrived = false;
     this.awaitEvents();
     return null;
@@ -156,53 +139,33 @@ export class Courier {
     if (this.stopped || queue.length === 0) return;
     const overSocket = link.carries(this.id) ? await link.send(serverClock.batchOf(queue)) : null;
     if (this.stopped) return;
-    const results = overSocket ?? (await this.sendOverHttp(queue));
+    const results = overSocket ?? (await this.calls.send(serverClock.batchOf(queue)));
     if (this.stopped) return;
+    if (results === null) {
+      this.batchSize = Math.ceil(queue.length / 2);
+      return;
+    }
     this.inbox.takeResults(results);
     // A refusal usually means that the round is not as this phone thinks.
     if (results.some(({ error }) => error)) this.stale = true;
     if (this.inbox.unanswered().length === 0) this.batchSize = BATCH_SIZE;
   }
 
-  private async sendOverHttp(queue: QueuedChange[]): Promise<ChangeResult[]> {
-    const refuseAll = (error: Problem): ChangeResult[] =>
-      queue.map((queued) => ({ changeId: idOf(queued), status: 'refused', revision: 0, error }));
-    try {
-      const { results } = await this.call<ChangesReply>(
-        'POST',
-        '/changes',
-        this.parts.serverClock.batchOf(queue),
-      );
-      if (!results?.some(({ changeId }) => changeId === idOf(queue[0]))) throw garbled(null);
-      return results;
-    } catch (error) {
-      const absence = this.absenceFrom(error);
-      if (absence) return refuseAll(absence === 'gone' ? PROBLEMS.roundNotFound : PROBLEMS.notMember);
-      if (!isMalformed(error)) throw error;
-      // A refusal is for one change only, so the batch is halved until the one at fault goes alone.
-      this.batchSize = Math.ceil(queue.length / 2);
-      return queue.length === 1 ? refuseAll(error.problem) : [];
-    }
-  }
-
-  private async fetchRound(method: Method, path: string): Promise<void> {
+  private async fetchRound(how: 'read' | 'open'): Promise<void> {
+    const { sessions } = this.parts;
     const takeSnapshot = this.inbox.expectSnapshot();
     this.stale = false;
     this.announced = -1;
-    try {
-      const { round } = await this.call<RoundReply>(method, path, method === 'POST' ? {} : undefined);
-      if (round?.id !== this.id.roundId) throw garbled(null);
-      takeSnapshot(round);
-    } catch (error) {
-      const absence = this.absenceFrom(error);
-      if (!absence) {
-        this.stale = true;
-        throw error;
-      }
-      this.inbox.takeAbsence(absence);
-      // The account may be in the round even though its guest is not.
-      if (this.parts.sessions.current.user) this.parts.sessions.setPassUse(this.id.actorId, 'retired');
-    }
+    if (how === 'open') this.arrived = false;
+    const reply = await this.calls[how]().catch((failure: unknown) => {
+      this.stale = true;
+      throw failure;
+    });
+    if (this.stopped) return;
+    if (typeof reply === 'object') return takeSnapshot(reply);
+    this.inbox.takeAbsence(reply);
+    // The account may be in the round even though its guest is not.
+    if (sessions.current.user) sessions.setPassUse(this.id.actorId, 'retired');
   }
 
   private seatLooksEmpty(): boolean {
@@ -212,68 +175,20 @@ export class Courier {
     return seat !== undefined && (seat.holderId === null || seat.away === true);
   }
 
-  private async takeSeat(): Promise<void> {
-    await this.fetchRound('POST', '/open');
-    this.arrived = false;
-  }
-
-  /** If the account cannot have the seat, as when it has one already, the phone stays that guest. */
-  private async adopt(): Promise<void> {
-    const { sessions, replicas } = this.parts;
+  /** Hands a guest's seat and queue to their account. If it cannot have them, the phone stays that guest. */
+  private async adopt(accountId: string): Promise<void> {
+    const { sessions, replicas, news } = this.parts;
     const { actorId: guestId, roundId } = this.id;
-    const { user, tokens } = sessions.current;
-    if (user === null) throw unreachable();
-    try {
-      const { round } = await this.call<JoinReply>(
-        'POST',
-        '/adopt',
-        { guestToken: tokens[guestId] },
-        user.id,
-      );
-      if (round?.id !== roundId) throw garbled(null);
-      const { pending, refused, openedAt } = this.replica;
-      const account = {
-        ...replicas.get({ actorId: user.id, roundId }),
-        confirmed: round,
-        absence: null,
-        openedAt,
-      };
-      replicas.put(withChanges(account, [...pending, ...refused]));
-      // Emptied before its pass goes and dropped after, so that the screen always has a round to show.
-      replicas.put({ ...this.replica, confirmed: null, pending: [], refused: [] });
-      this.parts.news.listChanged.emit();
-      await sessions.removePass(guestId);
-      replicas.drop(this.id);
-    } catch (error) {
-      if (this.stopped || !isFinal(error)) throw error;
-      sessions.setPassUse(guestId, 'current');
-    }
-  }
-
-  private absenceFrom(error: unknown): 'gone' | 'notMember' | null {
-    if (this.stopped) return null;
-    if (isRefusal(error, PROBLEMS.roundNotFound.key)) return 'gone';
-    if (isRefusal(error, PROBLEMS.notMember.key)) return 'notMember';
-    if (!isRefusal(error, PROBLEMS.sessionRejected.key)) return null;
-    const now = this.parts.ports.clock.now();
-    this.rejectedSince ??= now;
-    return this.replica.pending.length === 0 || now - this.rejectedSince > GUEST_GRACE_MS
-      ? 'notMember'
-      : null;
-  }
-
-  /** A reply that comes after its user has signed out is thrown away. */
-  private async call<Reply>(
-    method: Method,
-    path: string,
-    body?: object,
-    as = this.id.actorId,
-  ): Promise<Reply> {
-    const url = `/rounds/${encodeURIComponent(this.id.roundId)}${path}`;
-    this.request = new AbortController();
-    const { signal } = this.request;
-    const reply = await this.parts.sessions.requestAs<Reply>(as, method, url, { body, signal });
-    if (this.stopped) throw unreachable();
-    return reply;
+    const confirmed = await this.calls.adopt(accountId);
+    if (this.stopped) return;
+    if (confirmed === null) return sessions.setPassUse(guestId, 'current');
+    const { pending, refused, openedAt } = this.replica;
+    const account = replicas.get({ actorId: accountId, roundId });
+    replicas.put(withChanges({ ...account, confirmed, openedAt, absence: null }, [...pending, ...refused]));
+    // Emptied before its pass goes and dropped after, so that the screen always has a round to show.
+    replicas.put({ ...this.replica, confirmed: null, pending: [], refused: [] });
+    news.listChanged.emit();
+    await sessions.removePass(guestId);
+    replicas.drop(this.id);
   }
 }

@@ -55,7 +55,7 @@ export class Dispatcher {
   }
 
   startAfresh(): void {
-    for (const { courier } of this.couriers.values()) courier.abandonRequest();
+    for (const { courier } of this.couriers.values()) courier.calls.abandon();
     this.parts.link.reconnect();
   }
 

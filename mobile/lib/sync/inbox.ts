@@ -90,8 +90,12 @@ export class Inbox {
     const event = this.early.get(this.revision + 1);
     if (!confirmed || !event) return;
     const isOwn = pending.some((queued) => idOf(queued) === event.changeId);
+    const next = applyEvent(confirmed, event);
     if (isOwn) this.answered.set(event.changeId, event.revision);
-    this.confirm(applyEvent(confirmed, event));
+    // The oldest score of a long queue is on screen already, so the rest need not be replayed for it.
+    if (event.type === 'score.changed' && pending.length > 1 && idOf(pending[0]) === event.changeId)
+      this.parts.replicas.put({ ...this.replica, confirmed: next, pending: pending.slice(1) });
+    this.confirm(next);
     const { shown: after } = this.replica;
     if (!isOwn && before && after) this.parts.news.roundEvent.emit({ event, before, after });
     this.applyEvents();

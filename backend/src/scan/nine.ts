@@ -1,6 +1,6 @@
 // Reads the rows of one nine, and tells its pars and players from its yardages, stroke indexes and notes.
 import { LIMITS } from '@carryover/core/round/limits';
-import { legibleCount, likeliestAt, lookAt, VIEWS, type Look } from './cells/figures';
+import { legibleCount, likeliestAt, lookAgain, lookAt, VIEWS, type Look } from './cells/figures';
 import { glyphsOf, type Glyph } from './cells/glyphs';
 import { bandBetween } from './cells/ink';
 import type { Grid } from './grid/grid';
@@ -14,7 +14,7 @@ import type { Recognizer } from './text/recognizer';
 export interface Line {
   span: Span;
   glyphs: (Glyph | null)[];
-  /** By the first one or two of `VIEWS`. */
+  /** In the order of `VIEWS`, as many as have been needed. */
   looks: Look[];
   /** The likeliest number in each hole's cell, or NaN. */
   numbers: number[];
@@ -62,15 +62,17 @@ async function readLine(grid: Grid, span: Span, recognize: Recognizer): Promise<
   const boxes = glyphs.slice(0, NINE).flatMap((glyph) => glyph?.box ?? []);
   const widerThan = (aspect: number): number =>
     boxes.filter((box) => widthOf(box) > heightOf(box) * aspect).length;
-  const printed = boxes.length >= NINE - 1 && unevenness(boxes) < 3;
+  const printed = boxes.length >= NINE - 1 && unevenness(boxes) < 4;
   const hasLongNumbers =
     widerThan(1.55) > boxes.length * 0.6 ||
     (printed && widerThan(1.2) > NINE / 2 && grid.anchor.firstHole !== null);
   if (boxes.length === 0 || hasLongNumbers || median(boxes.map(heightOf)) < SMALLEST_FIGURE) return null;
 
   const looks = [await lookAt(recognize, glyphs, VIEWS[0])];
-  // One bad look must not lose a player's whole row.
-  if (boxes.length > 2 && legibleCount(looks) < boxes.length * 0.7)
+  // One bad look must not lose a player's whole row, nor misread a par that is printed small.
+  const isHazy = ({ holes }: Look): boolean => holes.some((odds) => odds !== null && Math.max(...odds) < 0.7);
+  if (printed && isHazy(looks[0]) && widerThan(1) < 2) await lookAgain(recognize, glyphs, looks);
+  else if (boxes.length > 2 && legibleCount(looks) < boxes.length * 0.7)
     looks.push(await lookAt(recognize, glyphs, VIEWS[1]));
   const numbers = range(NINE).map((hole) => {
     const entry = likeliestAt(looks, hole);

@@ -6,7 +6,6 @@ import { heightBetween } from './grid/rows';
 import { NINE } from './grid/runs';
 import { assignOwners, nameEvidence, type Owner } from './names';
 import { couldBePars, placeOf, writtenCount, type Line } from './nine';
-import { best } from './numbers';
 import type { Recognizer } from './text/recognizer';
 
 export interface Half {
@@ -26,6 +25,8 @@ const NAMED = 4;
 const SPARSEST = 0.4;
 /** The same, where there are more rows than players. */
 const SPARSEST_EXTRA = 0.6;
+/** And where every player's row has been found. */
+const SPARSEST_SPARE = 0.85;
 
 const isPrintedPar = (line: Line): boolean => line.printed && couldBePars(line);
 
@@ -36,7 +37,7 @@ async function playersOn(nine: PlacedNine, names: string[], recognize: Recognize
     const evidence = names.map((name) => nameEvidence(label, name));
     const saysPar = nameEvidence(label, 'Par');
     const isNamed = Math.max(...evidence) > Math.max(NAMED, saysPar);
-    const isPar = couldBePars(line) && !isNamed && (line.printed || saysPar > 2 * NAMED);
+    const isPar = couldBePars(line) && !isNamed && (line.printed || saysPar > NAMED);
     if (!isPar) found.push({ line, evidence });
   }
   const fullest = Math.max(...found.map(({ line }) => writtenCount(line)));
@@ -48,7 +49,15 @@ async function playersOn(nine: PlacedNine, names: string[], recognize: Recognize
     rows.map((row) => row.evidence),
     names.length,
   );
-  return rows.map(({ line }, row) => ({ ...owners[row], halves: [{ nine, line, joined: true }] }));
+  const everyoneIsNamed = owners.filter((owner) => owner.named).length === names.length;
+  return rows.flatMap(({ line, evidence }, row) => {
+    const { player, named } = owners[row];
+    if (player === null && everyoneIsNamed && writtenCount(line) < fullest * SPARSEST_SPARE) return [];
+    // A par row taken for handwriting must not fall to whoever is left over.
+    const mayBePars =
+      player !== null && evidence[player] < 1 && couldBePars(line) && !nine.lines.some(isPrintedPar);
+    return { player, named: named && !mayBePars, halves: [{ nine, line, joined: true }] };
+  });
 }
 
 /** How far apart two lines are where their nines meet, in rows. Null if the nines have no printed row in common. */
@@ -111,16 +120,4 @@ export async function findPlayers(
   if (second === undefined) return players;
   if (bearing(first.grid, second.grid.anchor).along > NINE - 1) return carryOn(players, first, second);
   return mergeByPlayer(players, await playersOn(second, names, recognize));
-}
-
-/** The card's own pars, from the nearest printed row. Of two about as near, the first is the men's. */
-export function parsFor({ nine, line }: Half, players: PlayerLine[], roundPars: number[]): number[] {
-  const taken = players.flatMap(({ halves }) => halves.map((half) => half.line));
-  const rows = nine.lines.filter((other) => couldBePars(other) && !taken.includes(other));
-  const stepsFrom = (other: Line): number =>
-    nine.grid.rows.indexOf(line.span) - nine.grid.rows.indexOf(other.span);
-  const row = best(rows, (other) => (stepsFrom(other) > 0 ? -stepsFrom(other) : stepsFrom(other) - 100));
-  return roundPars.map((par, hole) =>
-    row?.numbers[hole] >= LIMITS.minPar && row.numbers[hole] <= LIMITS.maxPar ? row.numbers[hole] : par,
-  );
 }

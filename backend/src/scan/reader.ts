@@ -2,7 +2,7 @@
 import { SCAN_PROBLEMS, type ScanCell, type ScanRow } from '@carryover/core/protocol/scans';
 import type { Course, Player } from '@carryover/core/round/card';
 import { slotOf } from '@carryover/core/round/holes';
-import { lookAt, VIEWS, type Look } from './cells/figures';
+import { lookAgain } from './cells/figures';
 import { ScanFailure } from './failures';
 import { findNines } from './findNines';
 import { NINE } from './grid/runs';
@@ -10,7 +10,8 @@ import { loadLikeness } from './grid/shapes';
 import { decodePhoto } from './image/decode';
 import type { Raster } from './image/raster';
 import { range } from './numbers';
-import { findPlayers, parsFor, type Half } from './players';
+import { parsFor } from './pars';
+import { findPlayers, type Half } from './players';
 import { cellSpot, nameSpot } from './spots';
 import { doubted, judgeNine, notationOf, type Notation } from './strokes';
 import { loadRecognizer } from './text/recognizer';
@@ -23,13 +24,12 @@ export interface Expected extends Pick<Course, 'holes' | 'firstHole' | 'par'> {
 export type Reader = (file: Uint8Array, expected: Expected) => Promise<ScanRow[]>;
 
 interface SeenHalf extends Half {
-  looks: Look[];
   pars: number[];
 }
 
 function cellsOf(photo: Raster, half: SeenHalf, notation: Notation, trusted: boolean): ScanCell[] {
-  const { nine, line, joined, looks, pars } = half;
-  return judgeNine(looks, pars, notation).flatMap((verdict, offset) => {
+  const { nine, line, joined, pars } = half;
+  return judgeNine(line.looks, pars, notation).flatMap((verdict, offset) => {
     if (verdict === null) return [];
     const { strokes, confidence } = trusted && joined && nine.numbered ? verdict : doubted(verdict);
     return {
@@ -57,20 +57,21 @@ export async function loadReader(): Promise<Reader> {
     const seen: SeenHalf[][] = players.map(() => []);
     for (const [row, { halves }] of players.entries())
       for (const half of halves) {
-        const looks = [...half.line.looks];
-        for (const view of VIEWS.slice(looks.length))
-          looks.push(await lookAt(recognize, half.line.glyphs, view));
+        await lookAgain(recognize, half.line.glyphs, half.line.looks);
         const roundPars = range(NINE, half.nine.firstHole).map(
           (hole) => expected.par[slotOf(expected, hole)],
         );
-        seen[row].push({ ...half, looks, pars: parsFor(half, players, roundPars) });
+        seen[row].push({ ...half, pars: parsFor(half, players, roundPars) });
       }
 
     // A high handicapper's counts over par can look like strokes, so one such row casts doubt on the others.
-    const notations = seen.map(notationOf);
-    const someToPar = notations.includes('toPar');
+    const notations = seen.map((halves) =>
+      notationOf(halves.map(({ line, pars }) => ({ looks: line.looks, pars }))),
+    );
+    const someToPar = players.some(({ player }, row) => player !== null && notations[row] === 'toPar');
     return players.map(({ player, named, halves: [first] }, row) => {
-      const notation = notations[row] === 'strokes' || !someToPar ? 'strokes' : 'toPar';
+      const notation =
+        notations[row] === 'toPar' || (notations[row] === 'unclear' && someToPar) ? 'toPar' : 'strokes';
       const trusted = notations[row] === 'strokes' && !someToPar;
       return {
         playerId: player === null ? null : expected.players[player].playerId,

@@ -1,40 +1,51 @@
-// The scan's photo: whole, or close up on one spot and turned so that its writing is upright.
+// The scan's photo: whole, or close up on some spots and turned so that its writing is upright.
 import type { Spot } from '@carryover/core/protocol/scans';
 import { type ReactElement, useEffect, useState } from 'react';
-import { Image, type ImageStyle, StyleSheet, View } from 'react-native';
+import { Image, type ImageStyle, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ScanJob } from '@/lib/scan/job';
 import { photoStore } from '@/lib/scan/photoStore';
-import { radius, themedStyles } from '@/lib/theme';
+import { COLUMN_WIDTH, radius, space, themedStyles } from '@/lib/theme';
 
 interface PhotoViewProps {
   job: Pick<ScanJob, 'id' | 'aspect'>;
   height: number;
-  spot?: Spot;
-  /** Rings the spot. */
+  /** What to fit in the frame. With none, it is the whole photo. */
+  spots?: Spot[];
+  /** Rings the middle. */
   marked?: boolean;
 }
 
-/** The points across that a spot is enlarged to. */
+/** The most points across that one spot is enlarged to. */
 const SPOT_SIZE = 52;
 const RING_SIZE = 70;
 
-function closeUp({ x, y, size, turn }: Spot, aspect: number): ImageStyle {
-  const width = SPOT_SIZE / size;
-  const height = width / aspect;
+function fitted(spots: Spot[], aspect: number, frame: { width: number; height: number }): ImageStyle {
+  const [{ size, turn }] = spots;
+  const [cos, sin] = [Math.cos((turn * Math.PI) / 180), Math.sin((turn * Math.PI) / 180)];
+  // Measured from the photo's middle in photo widths, once it is turned upright.
+  const extent = (along: (x: number, y: number) => number): { middle: number; length: number } => {
+    const places = spots.map(({ x, y }) => along(x - 0.5, (y - 0.5) / aspect));
+    const [low, high] = [Math.min(...places), Math.max(...places)];
+    return { middle: (low + high) / 2, length: high - low + 2 * size };
+  };
+  const across = extent((x, y) => x * cos + y * sin);
+  const down = extent((x, y) => y * cos - x * sin);
+  const width = Math.min(SPOT_SIZE / size, frame.width / across.length, frame.height / down.length);
   return {
     position: 'absolute',
     width,
-    height,
+    height: width / aspect,
     transform: [
+      { translateX: -across.middle * width },
+      { translateY: -down.middle * width },
       { rotate: `${-turn}deg` },
-      { translateX: (0.5 - x) * width },
-      { translateY: (0.5 - y) * height },
     ],
   };
 }
 
-export function PhotoView({ job: { id, aspect }, height, spot, marked }: PhotoViewProps): ReactElement {
+export function PhotoView({ job: { id, aspect }, height, spots = [], marked }: PhotoViewProps): ReactElement {
   const styles = useStyles();
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.gutter;
   const [uri, setUri] = useState<string | null>(null);
   useEffect(() => void photoStore.uri(id).then(setUri, () => setUri(null)), [id]);
   return (
@@ -44,10 +55,10 @@ export function PhotoView({ job: { id, aspect }, height, spot, marked }: PhotoVi
           aria-hidden
           source={{ uri }}
           resizeMode="contain"
-          style={spot ? closeUp(spot, aspect) : StyleSheet.absoluteFill}
+          style={spots.length > 0 ? fitted(spots, aspect, { width, height }) : StyleSheet.absoluteFill}
         />
       )}
-      {spot && marked && <View style={styles.ring} />}
+      {marked && <View style={styles.ring} />}
     </View>
   );
 }

@@ -20,7 +20,7 @@ interface CellQuestionProps {
 function reasonFor({ doubt, strokes, entered }: Cell, { row }: Column): string {
   if (doubt === 'differs') return `Card says ${strokes}, entered as ${entered}`;
   if (doubt === 'unreadable') return 'Couldn’t read this one';
-  if (doubt === 'unsure') return row.notation === 'toPar' ? 'Converted from over par' : 'Is this right?';
+  if (doubt === 'unsure') return row.notation === 'toPar' ? 'Converted from ± par' : 'Is this right?';
   return '';
 }
 
@@ -67,11 +67,12 @@ export function CellQuestion({ name, par, cell, column, onAnswer }: CellQuestion
           onPress={() => answer(cell.entered)}
         />
       </View>
-      {converted.length > 1 && strokes === cell.strokes && (
+      {converted.length > 1 && (
         <Button
           variant="tinted"
           compact
           title={`Confirm all ${converted.length} for ${name}`}
+          disabled={strokes !== cell.strokes}
           onPress={() => onAnswer(converted)}
         />
       )}

@@ -2,10 +2,10 @@
 import { countOf } from '@carryover/core/money/countOf';
 import { seatsIn } from '@carryover/core/round/access';
 import { parOf, slotOf } from '@carryover/core/round/holes';
-import { shortNames } from '@carryover/core/round/names';
+import { listed, shortNames } from '@carryover/core/round/names';
 import type { Round } from '@carryover/core/round/round';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { Screen } from '@/components/ui/Screen';
@@ -15,7 +15,7 @@ import { submit } from '@/lib/round/actions';
 import type { ReviewRow, ScanJob } from '@/lib/scan/job';
 import { columnsOf, editsFrom, type Place, questionsIn, withChecks, withOwner } from '@/lib/scan/review';
 import { scans } from '@/lib/scan/scans';
-import { space } from '@/lib/theme';
+import { radius, space, themedStyles } from '@/lib/theme';
 import { toast } from '@/lib/toast';
 import { CellQuestion, OwnerQuestion } from './Questions';
 import { PhotoView } from './PhotoView';
@@ -28,9 +28,10 @@ interface ReviewProps {
 }
 
 export function Review({ round, job, onLeave }: ReviewProps): ReactElement {
+  const styles = useStyles();
   const [chosen, setChosen] = useState<Place | null>(null);
   const [isWhole, setWhole] = useState(false);
-  const photoHeight = Math.round(useWindowDimensions().height * (isWhole ? 0.3 : 0.19));
+  const photoHeight = Math.round(useWindowDimensions().height * (isWhole ? 0.27 : 0.19));
   const names = shortNames(round.players);
   const columns = columnsOf(round, job.foursome, job.rows);
   const questions = questionsIn(columns);
@@ -39,6 +40,13 @@ export function Review({ round, job, onLeave }: ReviewProps): ReactElement {
   const column = place && columns[place.row];
   const cell = place?.hole === undefined ? undefined : column?.cells[slotOf(round, place.hole)];
   const spot = cell ? cell.spot : column?.row.nameSpot;
+  const closeUp = isWhole ? undefined : spot;
+  const everySpot = job.rows.flatMap((row) => [...row.cells.map((each) => each.spot), row.nameSpot]);
+  const choices = seatsIn(round, job.foursome).map(({ playerId }) => ({
+    playerId,
+    name: names.get(playerId) ?? '',
+  }));
+  const missing = choices.filter(({ playerId }) => !job.rows.some((row) => row.playerId === playerId));
   const name = (column?.seat && names.get(column.seat.playerId)) ?? '';
 
   function answer(rows: ReviewRow[]): void {
@@ -84,16 +92,16 @@ export function Review({ round, job, onLeave }: ReviewProps): ReactElement {
       {place && column && !cell && (
         <OwnerQuestion
           column={column}
-          choices={seatsIn(round, job.foursome).map(({ playerId }) => ({
-            playerId,
-            name: names.get(playerId) ?? '',
-          }))}
+          choices={choices}
           onAnswer={(playerId) => answer(withOwner(job.rows, place.row, playerId))}
         />
       )}
       {!place && (
         <Text variant="detail" center>
-          Nothing left to check. Tap any score or name to change it.
+          {missing.length > 0
+            ? `No scores found for ${listed(missing.map((player) => player.name))}.`
+            : 'Nothing left to check.'}{' '}
+          Tap any score or name to change it.
         </Text>
       )}
       <Button
@@ -120,22 +128,33 @@ export function Review({ round, job, onLeave }: ReviewProps): ReactElement {
       footer={footer}
       contentStyle={styles.content}
     >
-      <Tap
-        label={isWhole ? 'Show the photo close up' : 'Show the whole photo'}
-        onPress={() => setWhole(!isWhole)}
-      >
+      <Tap label={closeUp ? 'Whole card' : 'Close up'} onPress={() => setWhole(!isWhole)}>
         <PhotoView
           job={job}
           height={photoHeight}
-          spot={isWhole ? undefined : spot}
-          marked={cell !== undefined}
+          spots={closeUp ? [closeUp] : everySpot}
+          marked={closeUp !== undefined && cell !== undefined}
         />
+        {spot && (
+          <Text variant="label" tone="text" maxFontSizeMultiplier={1.2} style={styles.hint}>
+            {closeUp ? 'Whole card' : 'Close up'}
+          </Text>
+        )}
       </Tap>
       <ReviewGrid round={round} columns={columns} names={names} place={place} onChoose={setChosen} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   content: { gap: space.row, paddingHorizontal: space.md, paddingTop: space.xs },
-});
+  hint: {
+    position: 'absolute',
+    right: space.xs,
+    bottom: space.xs,
+    paddingVertical: 3,
+    paddingHorizontal: space.row,
+    borderRadius: radius.pill,
+    backgroundColor: colors.raised,
+  },
+}));

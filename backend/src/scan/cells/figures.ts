@@ -72,3 +72,12 @@ export async function lookAt(recognize: Recognizer, glyphs: (Glyph | null)[], vi
     total: total && range(100).map((number) => chanceOfNumber(total, number)),
   };
 }
+
+/** Adds a look for each view that has not had one. */
+export async function lookAgain(
+  recognize: Recognizer,
+  glyphs: (Glyph | null)[],
+  looks: Look[],
+): Promise<void> {
+  for (const view of VIEWS.slice(looks.length)) looks.push(await lookAt(recognize, glyphs, view));
+}

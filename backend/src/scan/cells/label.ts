@@ -2,7 +2,16 @@
 import { labelSpan, type Grid } from '../grid/grid';
 import type { Span } from '../grid/rows';
 import { type Blob, findBlobs } from '../image/blobs';
-import { boxAround, centreOf, crop, heightOf, transposed, turnedClockwise, widthOf } from '../image/raster';
+import {
+  boxAround,
+  centreOf,
+  crop,
+  heightOf,
+  resized,
+  transposed,
+  turnedClockwise,
+  widthOf,
+} from '../image/raster';
 import type { Box, Raster } from '../image/raster';
 import type { Frame, Recognizer } from '../text/recognizer';
 import { readStrip } from '../text/strip';
@@ -19,6 +28,11 @@ function clusters(strokes: Box[], gap: number): Box[] {
   }
   return found;
 }
+
+const isInitial = (word: Raster): boolean => word.width < word.height * 1.3;
+
+/** A lone letter has no neighbours to be read by, so it gets a second look in a capital's usual shape. */
+const squared = (letter: Raster): Raster => resized(letter, letter.height, letter.height);
 
 /** One reading for each way that the heading may have been written. */
 export async function readLabel(grid: Grid, row: Span, recognize: Recognizer): Promise<Frame[][]> {
@@ -52,7 +66,7 @@ export async function readLabel(grid: Grid, row: Span, recognize: Recognizer): P
         clockwise.map((word) => turnedClockwise(turnedClockwise(word))),
         cut(0).map(transposed),
       ]
-    : [words];
+    : [words, ...(words.length > 0 && words.every(isInitial) ? [words.map(squared)] : [])];
   const readings: Frame[][] = [];
   for (const pieces of ways)
     readings.push((await readStrip(recognize, pieces, { height: 40, gap: 6, stretch: 0.85 })).flat());

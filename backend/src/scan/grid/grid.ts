@@ -76,7 +76,7 @@ export function labelSpan({ sheet }: Grid, row: Span): Span {
       range(12, 2)
         .map((step) => between(from, to, step / 15))
         .map(({ x, y }) => pixel(sheet.picture, x, y)),
-      0.7,
+      0.9,
     );
   const papers = [paperAt(top[1], bottom[1])];
   for (let step = 0; step < LABEL_STEPS; step++) {

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { Tap } from '@/components/ui/Tap';
 import { Text, type Tone } from '@/components/ui/Text';
 import { radius, themedStyles } from '@/lib/theme';
+import { pressOnLift } from './pressOnLift';
 
 export interface KeyProps<Id> {
   id: Id;
@@ -22,12 +23,14 @@ const FACE_TONES = { plain: 'text', tinted: 'accent', solid: 'onAccent' } as con
 function PlainKey<Id extends string | number>(props: KeyProps<Id>): ReactElement {
   const { id, face, hint, hintTone, label, look = 'plain', worded, disabled, onPress } = props;
   const styles = useStyles();
+  const press = (): void => onPress(id);
   return (
     <Tap
       testID={`key-${id}`}
       label={label}
       disabled={disabled}
-      onPress={() => onPress(id)}
+      onPress={press}
+      {...(!disabled && pressOnLift(press))}
       style={[styles.key, styles[look]]}
     >
       <Text

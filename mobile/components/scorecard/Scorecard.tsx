@@ -45,7 +45,9 @@ function Board({ keeper }: { keeper: Scorekeeper }): ReactElement {
   const voice = voiceOf(round, keeper.actorId);
   const editable = mayScore(round, keeper.actorId, cursor.foursome);
   // The score and the money are drawn first. The words around them follow, and give way to the next tap.
-  const words = { keeper, scoring: useDeferredValue(scoring), onOpenHole: setOpenHole };
+  const deferred = useDeferredValue(scoring);
+  const keypadIsDue = deferred.cursor.playerId === null && cursor.playerId !== null;
+  const words = { keeper, scoring: keypadIsDue ? scoring : deferred, onOpenHole: setOpenHole };
   return (
     <>
       <ScrollView
@@ -60,7 +62,11 @@ function Board({ keeper }: { keeper: Scorekeeper }): ReactElement {
         </View>
         {!isPinned && <Dock {...words} />}
       </ScrollView>
-      {isPinned && <Dock {...words} />}
+      {isPinned && (
+        <View style={styles.pinned}>
+          <Dock {...words} />
+        </View>
+      )}
       {openHole !== null && (
         <HoleSheet
           round={round}
@@ -117,5 +123,7 @@ export const Scorecard = memo(function Scorecard(props: ScorecardProps): ReactEl
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
+  // Or a browser takes a thumb that slides on a key for a scroll.
+  pinned: { touchAction: 'none' },
   upper: { flexGrow: 1, gap: 6, paddingHorizontal: space.md, paddingTop: 2 },
 });

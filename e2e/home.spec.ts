@@ -2,6 +2,7 @@
 import { PASSWORD } from './support/api';
 import { button } from './support/find';
 import { openPhone } from './support/phone';
+import { keyIn } from './support/scorecard';
 import { expect, expectAccessible, screenshots, test } from './support/test';
 
 const EMPTY = 'No rounds yet — start one or join with a code.';
@@ -49,10 +50,11 @@ test('the round in play is on Home with its hole and money, also with no signal'
   const round = await api.createRound(ana, { games: [{ type: 'skins' }] });
   await api.score(ana, round, { 'Ana Diaz': [3, 4], Ben: [4, 4], Cy: [4, 4], Dee: [4, 4] });
   const page = await phone({ user: ana });
-  await button(page, /^Back to the scorecard: Old Mill/).click();
-  await page.waitForURL(/\/score/);
-  await page.goBack();
-  const active = button(page, 'Back to the scorecard: Old Mill, Live · Hole 3');
+  await button(page, 'Back to the scorecard: Old Mill, Live · Hole 3').click();
+  await keyIn(page, 4, 4, 4, 4);
+  await expect(page.getByTestId('hole')).toHaveText('Hole 4');
+  await button(page, 'Home').click();
+  const active = button(page, 'Back to the scorecard: Old Mill, Live · Hole 4');
   await expect(active).toBeVisible();
   await screenshots(page, 'home');
   await api.createRound(joe, { courseName: 'Seaview', players: [joe, ana], start: false });

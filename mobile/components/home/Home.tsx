@@ -36,11 +36,13 @@ const HomeList = memo(function HomeList({ held }: { held: ViewedRound[] }): Reac
   useRecents();
 
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
-  // A round held here may have moved on, or ended, while no screen was following it.
+  // A round held here may have moved on while no screen followed it, and one in play may not be held yet.
+  const inPlayId = list.data?.open.find(({ status }) => status === 'live')?.id;
   useEffect(() => {
     if (dataUpdatedAt === 0) return;
-    for (const { id, status } of cachedRounds()) if (status !== 'finished') refreshRound(id);
-  }, [dataUpdatedAt]);
+    const unfinished = cachedRounds().filter(({ status }) => status !== 'finished');
+    for (const id of new Set([...unfinished.map((round) => round.id), inPlayId])) if (id) refreshRound(id);
+  }, [dataUpdatedAt, inPlayId]);
 
   function pull(): void {
     setPulled(true);

@@ -15,19 +15,9 @@ import { nameKey, roundingNote } from '@/lib/setup/draft';
 import { useRecents } from '@/lib/setup/useRecents';
 import { space } from '@/lib/theme';
 import { NumberCheck } from './NumberCheck';
-import {
-  type Newcomer,
-  parseOptionalPhone,
-  type PlayerForm,
-  type Roster,
-  usePlayerForm,
-} from './usePlayerForm';
+import { type Newcomer, parseOptionalPhone, type PlayerForm } from './usePlayerForm';
 
 const PARTNERS_AT_FIRST = 8;
-
-export function AddPlayer(roster: Roster): ReactElement {
-  return <AddPlayerFields entry={usePlayerForm(roster)} />;
-}
 
 interface AddPlayerFieldsProps {
   entry: PlayerForm;

@@ -89,9 +89,7 @@ export function NewRound({ user }: { user: Profile }): ReactElement {
 
   async function next(): Promise<void> {
     // A player who was typed in but not yet added is not left behind.
-    const hasTyped =
-      step === STEPS.players && Object.values(entry.form.getValues()).some((value) => value.trim() !== '');
-    if (hasTyped && !(await entry.submit())) return;
+    if (step === STEPS.players && entry.hasTyped() && !(await entry.submit())) return;
     if (step < STEPS.games || 'problem' in reviewed) return goTo(step + 1, withCourseKept);
     const created = createRound(reviewed.setup);
     if (created.status === 'refused') return setProblem(created.error);
@@ -150,7 +148,7 @@ export function NewRound({ user }: { user: Profile }): ReactElement {
       {step === STEPS.players && (
         <>
           <DraftPlayers draft={draft} update={update} />
-          <AddPlayerFields entry={entry} onGrow={() => scroller.current?.scrollToEnd()} />
+          <AddPlayerFields entry={entry} onGrow={() => scroller.current?.scrollToEnd({ animated: false })} />
           <Text variant="detail">Others can join by code or QR once you reach the lobby.</Text>
         </>
       )}

@@ -18,7 +18,7 @@ import { newId } from '@/lib/sync/newId';
 
 export type Newcomer = Omit<SeatDraft, 'playerId' | 'foursome'>;
 
-export interface Roster {
+interface Roster {
   players: readonly Omit<SeatDraft, 'handicap'>[];
   /** Gives the reason if the player was refused. */
   onAdd: (seat: SeatDraft) => Problem | null;
@@ -42,6 +42,7 @@ export interface PlayerForm {
   /** True if the typed player was added. */
   submit: () => Promise<boolean>;
   dropQuery: () => void;
+  hasTyped: () => boolean;
 }
 
 export const parseOptionalPhone = (typed: string): Parsed<string | undefined> =>
@@ -112,5 +113,18 @@ export function usePlayerForm({ players, onAdd }: Roster): PlayerForm {
     setRefusal(null);
   }
 
-  return { players, form, query, checking: lookup.isPending, refusal, add, accept, submit, dropQuery };
+  const hasTyped = (): boolean => Object.values(form.getValues()).some((value) => value.trim() !== '');
+
+  return {
+    players,
+    form,
+    hasTyped,
+    query,
+    checking: lookup.isPending,
+    refusal,
+    add,
+    accept,
+    submit,
+    dropQuery,
+  };
 }

@@ -24,7 +24,7 @@ jest.mock('expo-linking', () => ({
 }));
 jest.mock('expo-camera', () => ({
   Camera: { requestCameraPermissionsAsync: jest.fn(), getCameraPermissionsAsync: jest.fn() },
-  CameraView: require('react-native').View,
+  CameraView: jest.requireActual('react-native').View,
 }));
 jest.mock('expo-sms', () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));
 

@@ -2,7 +2,7 @@
 import { foursomeNumbers, seatsIn } from '@carryover/core/round/access';
 import { displayNames } from '@carryover/core/round/names';
 import type { Seat } from '@carryover/core/round/round';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Chevron, Row } from '@/components/ui/Card';
@@ -20,6 +20,41 @@ function standing(seat: Seat): string {
   return seat.kind === 'account' ? 'Invited' : 'Not joined';
 }
 
+interface SeatRowProps {
+  seat: Seat;
+  name: string;
+  isMine: boolean;
+  organizerId: string;
+  onOpen?: (playerId: string) => void;
+}
+
+// When sixteen join at once, each arrival draws its own row and no other.
+const SeatRow = memo(function SeatRow({ seat, name, isMine, organizerId, onOpen }: SeatRowProps) {
+  const styles = useStyles();
+  const title = isMine ? `${name} (you)` : name;
+  const detail = rosterLine(seat, organizerId);
+  return (
+    <Row
+      testID="seat"
+      title={title}
+      detail={detail}
+      label={`${title}, ${standing(seat)}, ${detail}`}
+      edge={isMine ? 'accent' : undefined}
+      left={<Avatar name={seat.name} />}
+      right={
+        <View style={styles.standing}>
+          <View style={[styles.dot, hasJoined(seat) && styles.lit]} />
+          <Text variant="detail" tone={hasJoined(seat) ? 'win' : 'secondary'}>
+            {standing(seat)}
+          </Text>
+          {onOpen && <Chevron />}
+        </View>
+      }
+      onPress={onOpen && (() => onOpen(seat.playerId))}
+    />
+  );
+});
+
 interface RosterProps {
   onOpen: (playerId: string) => void;
   /** Shown under each group's players. */
@@ -29,40 +64,19 @@ interface RosterProps {
 export function Roster({ onOpen, groupFoot }: RosterProps): ReactElement[] {
   const viewed = useCurrentRound();
   const { round, viewer } = viewed;
-  const styles = useStyles();
   const names = displayNames(round.players);
-
-  function row(seat: Seat): ReactElement {
-    const isMine = seat.playerId === viewer.seat?.playerId;
-    const title = `${names.get(seat.playerId)}${isMine ? ' (you)' : ''}`;
-    const detail = rosterLine(seat, round.organizerId);
-    const opens = hasOffers(viewed, seat);
-    return (
-      <Row
-        key={seat.playerId}
-        testID="seat"
-        title={title}
-        detail={detail}
-        label={`${title}, ${standing(seat)}, ${detail}`}
-        edge={isMine ? 'accent' : undefined}
-        left={<Avatar name={seat.name} />}
-        right={
-          <View style={styles.standing}>
-            <View style={[styles.dot, hasJoined(seat) && styles.lit]} />
-            <Text variant="detail" tone={hasJoined(seat) ? 'win' : 'secondary'}>
-              {standing(seat)}
-            </Text>
-            {opens && <Chevron />}
-          </View>
-        }
-        onPress={opens ? () => onOpen(seat.playerId) : undefined}
-      />
-    );
-  }
-
   return foursomeNumbers(round).map((foursome) => (
     <Section key={foursome} label={`Group ${foursome}`}>
-      {seatsIn(round, foursome).map(row)}
+      {seatsIn(round, foursome).map((seat) => (
+        <SeatRow
+          key={seat.playerId}
+          seat={seat}
+          name={names.get(seat.playerId) ?? seat.name}
+          isMine={seat.playerId === viewer.seat?.playerId}
+          organizerId={round.organizerId}
+          onOpen={hasOffers(viewed, seat) ? onOpen : undefined}
+        />
+      ))}
       {groupFoot?.(foursome)}
     </Section>
   ));

@@ -38,7 +38,10 @@ function repeat(
   return run;
 }
 
-/** Finds what this server was never told, as when another is killed between a commit and its NOTIFY. */
+/**
+ * Finds what sockets were never told: another server may be killed between a commit and its NOTIFY, and a
+ * session may end while its socket is still connecting.
+ */
 async function sweep({ db, hub, rounds }: Services): Promise<void> {
   const listeners = hub.everyone();
   if (listeners.length === 0) return;
@@ -60,15 +63,12 @@ export async function startUpkeep(services: Services): Promise<void> {
     await db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
     if (!config.databaseUrl) await tidyEmbedded(db);
   });
+  const sweepNow = repeat(services, SWEEP_EVERY_MS, 'Checking open sockets', () => sweep(services));
   if (!config.databaseUrl) return;
 
-  const relay = new Relay(config.databaseUrl, bus, log);
+  const relay = new Relay(config.databaseUrl, bus, log, sweepNow);
   onClose(() => relay.close());
   await relay.connect();
   onClose(() => presence.withdraw().catch((err) => log.warn({ err }, 'Could not withdraw presence')));
   repeat(services, PRESENCE_EVERY_MS, 'Sharing presence', () => presence.share());
-  bus.on(
-    'gap',
-    repeat(services, SWEEP_EVERY_MS, 'Catching up with other servers', () => sweep(services)),
-  );
 }

@@ -104,8 +104,16 @@ describe.runIf(clusterUrl)('two servers on one PostgreSQL', () => {
   test('an invitation reaches a user on the other server', async () => {
     const [ana, ben] = [await one.signUp('Ana'), await one.signUp('Ben')];
     const socket = await connect(onTwo(ben));
-    const { id } = await createRound(ana, [ana, ben], { courseName: '⛳'.repeat(80) });
+    const { id } = await createRound(ana, [ana, ben]);
     expect((await socket.next('notice')).notice).toMatchObject({ kind: 'invited', roundId: id });
+  });
+
+  test('a burst of news larger than one NOTIFY arrives whole', async () => {
+    const ben = await one.signUp('Ben');
+    const socket = await connect(onTwo(ben));
+    const names = Array.from({ length: 200 }, (_, count) => `${'李'.repeat(57)}${count}`);
+    for (const name of names) one.services.bus.notify(ben.id, { kind: 'claimed', name });
+    for (const name of names) expect((await socket.next('notice')).notice.name).toBe(name);
   });
 
   test('presence counts phones on the other server', async () => {

@@ -1,5 +1,6 @@
 // Sessions: random tokens, stored hashed, each a user's or one guest's in one round.
-import { eq, type SQL } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
+import { batched } from '../db/batched';
 import type { Db } from '../db/database';
 import { sessions } from '../db/schema/accounts';
 import { hashOf, newToken } from '../secrets';
@@ -23,13 +24,31 @@ export async function startSession(db: Db, owner: Owner, now: number): Promise<s
   return token;
 }
 
-export async function findSession(db: Db, token: string): Promise<Session | null> {
-  const [row] = await db
+type Finder = (id: string) => Promise<Session | null>;
+
+/** Nearly every request asks, so those that arrive together share one prepared query. Nothing is cached. */
+function newFinder(db: Db): Finder {
+  const query = db
     .select()
     .from(sessions)
-    .where(eq(sessions.id, hashOf(token)));
-  const actorId = row?.userId ?? row?.guestId;
-  return actorId ? { id: row.id, actorId, userId: row.userId, roundId: row.roundId } : null;
+    .where(sql`${sessions.id} = any(${sql.placeholder('ids')})`)
+    .prepare('find_sessions');
+  return batched(async (ids) => {
+    const rows = new Map((await query.execute({ ids })).map((row) => [row.id, row]));
+    return ids.map((id) => {
+      const row = rows.get(id);
+      const actorId = row?.userId ?? row?.guestId;
+      return row && actorId ? { id, actorId, userId: row.userId, roundId: row.roundId } : null;
+    });
+  });
+}
+
+const finders = new WeakMap<Db, Finder>();
+
+export function findSession(db: Db, token: string): Promise<Session | null> {
+  const find = finders.get(db) ?? newFinder(db);
+  finders.set(db, find);
+  return find(hashOf(token));
 }
 
 /** Returns their ids, for `bus.closeSessions` once the transaction has committed. */

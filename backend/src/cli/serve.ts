@@ -4,11 +4,16 @@ import { startServer } from '../start';
 export async function serve(): Promise<void> {
   const { port, services, close } = await startServer(process.env);
   const { config, log } = services;
+  const forPhones = /^(127\.|::1$|localhost$)/.test(config.host ?? '')
+    ? 'not reachable, as HOST is this computer only'
+    : config.publicUrl;
   console.log(
     [
       'Carryover is running.',
       `  On this computer: http://localhost:${port}`,
-      `  ${process.env.PUBLIC_URL ? 'Public address' : 'On a phone on the same Wi-Fi'}: ${config.publicUrl}`,
+      process.env.PUBLIC_URL
+        ? `  Public address: ${config.publicUrl}`
+        : `  On a phone on the same Wi-Fi: ${forPhones}`,
       `  Data: ${config.databaseUrl ? 'PostgreSQL' : config.dataDir}`,
     ].join('\n'),
   );

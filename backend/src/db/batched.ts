@@ -2,6 +2,8 @@
 import { setImmediate } from 'node:timers/promises';
 
 const MAX_BATCH = 200;
+/** The next query waits this long for the last, so one dead connection holds up nobody else. */
+const PATIENCE_MS = 250;
 
 interface Waiting<Input, Output> {
   input: Input;
@@ -16,17 +18,26 @@ export function batched<Input, Output>(
   const waiting: Waiting<Input, Output>[] = [];
   let running = false;
 
+  async function answer(batch: Waiting<Input, Output>[]): Promise<void> {
+    try {
+      const outputs = await run(batch.map(({ input }) => input));
+      batch.forEach(({ resolve }, index) => resolve(outputs[index]));
+    } catch (error) {
+      for (const { reject } of batch) reject(error);
+    }
+  }
+
   async function runAll(): Promise<void> {
     running = true;
     while (waiting.length > 0) {
       await setImmediate();
-      const batch = waiting.splice(0, MAX_BATCH);
-      try {
-        const outputs = await run(batch.map(({ input }) => input));
-        batch.forEach(({ resolve }, index) => resolve(outputs[index]));
-      } catch (error) {
-        for (const { reject } of batch) reject(error);
-      }
+      await new Promise<void>((goOn) => {
+        const impatience = setTimeout(goOn, PATIENCE_MS);
+        void answer(waiting.splice(0, MAX_BATCH)).then(() => {
+          clearTimeout(impatience);
+          goOn();
+        });
+      });
     }
     running = false;
   }

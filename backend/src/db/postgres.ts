@@ -14,7 +14,7 @@ export const connectionOptions = (connectionString: string): pg.ClientConfig => 
   idle_in_transaction_session_timeout: 30_000,
 });
 
-/** Scores queue behind these statements, so a connection that has silently died must not be waited for. */
+/** A round's changes queue behind these statements, so a connection that has silently died must not be waited for. */
 const GIVE_UP = { query_timeout: 10_000 };
 
 export function openPostgres(url: string, poolSize: number, log: Log): Database {

@@ -1,5 +1,10 @@
 // Rate limits. The counters live in the database, so they hold across servers and restarts.
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import {
+  type RateLimiterAbstract,
+  RateLimiterMemory,
+  RateLimiterPostgres,
+  RateLimiterRes,
+} from 'rate-limiter-flexible';
 import type { Database } from '../db/database';
 import { HttpError } from '../errors';
 import { hashOf } from '../secrets';
@@ -9,21 +14,21 @@ export interface Limit {
   /** How many are allowed in each window. */
   points: number;
   seconds: number;
-  /** Replaces the standard sentence. */
-  message?: string;
+  /** Counted in each server's memory, for a path too hot to spend a query on. */
+  perServer?: boolean;
 }
 
-function tooMany(limit: Limit, { msBeforeNext }: RateLimiterRes): HttpError {
+function tooMany({ msBeforeNext }: RateLimiterRes): HttpError {
   const minutes = Math.max(1, Math.ceil(msBeforeNext / 60_000));
   const wait =
     minutes > 90 ? `${Math.round(minutes / 60)} hours` : `${minutes} minute${minutes > 1 ? 's' : ''}`;
-  const message = limit.message ?? `Too many tries. Try again in ${wait}.`;
+  const message = `Too many tries. Try again in ${wait}.`;
   return new HttpError(429, { key: 'rate.limited', message }, Math.ceil(msBeforeNext / 1000));
 }
 
 /** Never call it inside a transaction. Keys are stored hashed, so they may be emails or addresses. */
 export class Limiter {
-  private readonly counters = new Map<string, RateLimiterPostgres>();
+  private readonly counters = new Map<string, RateLimiterAbstract>();
 
   constructor(private readonly database: Database) {}
 
@@ -32,14 +37,14 @@ export class Limiter {
     try {
       await this.counter(limit).consume(hashOf(key), points);
     } catch (refusal) {
-      throw refusal instanceof RateLimiterRes ? tooMany(limit, refusal) : refusal;
+      throw refusal instanceof RateLimiterRes ? tooMany(refusal) : refusal;
     }
   }
 
   /** Answers 429 if the limit is used up, and counts nothing. */
   async check(limit: Limit, key: string): Promise<void> {
     const used = await this.counter(limit).get(hashOf(key));
-    if (used && used.consumedPoints >= limit.points) throw tooMany(limit, used);
+    if (used && used.consumedPoints >= limit.points) throw tooMany(used);
   }
 
   /** To limit only failures, spend before the attempt and refund when it succeeds. */
@@ -47,20 +52,22 @@ export class Limiter {
     await this.counter(limit).reward(hashOf(key));
   }
 
-  private counter({ name, points, seconds }: Limit): RateLimiterPostgres {
-    const counter =
-      this.counters.get(name) ??
-      new RateLimiterPostgres({
-        storeClient: this.database,
-        storeType: 'client',
-        tableName: 'rate_limits',
-        tableCreated: true,
-        clearExpiredByTimeout: false,
-        keyPrefix: name,
-        points,
-        duration: seconds,
-      });
-    this.counters.set(name, counter);
+  private counter(limit: Limit): RateLimiterAbstract {
+    const counter = this.counters.get(limit.name) ?? this.newCounter(limit);
+    this.counters.set(limit.name, counter);
     return counter;
+  }
+
+  private newCounter({ name, points, seconds, perServer }: Limit): RateLimiterAbstract {
+    const allowance = { keyPrefix: name, points, duration: seconds };
+    if (perServer) return new RateLimiterMemory(allowance);
+    return new RateLimiterPostgres({
+      ...allowance,
+      storeClient: this.database,
+      storeType: 'client',
+      tableName: 'rate_limits',
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+    });
   }
 }

@@ -12,8 +12,6 @@ interface BusEvents {
   news: [News];
   /** From this server, for the others. */
   outgoing: [News];
-  /** News from the others may have been lost. */
-  gap: [];
 }
 
 export class Bus extends EventEmitter<BusEvents> {

@@ -10,10 +10,26 @@ const CHANNEL = 'carryover';
 const RETRY_MS = 500;
 /** One NOTIFY carries all the news of this long, which bounds its cost under load. */
 const GATHER_MS = 10;
-/** A payload holds 8,000 bytes. The longest news, an invitation, is under 1,000. */
-const NEWS_PER_PAYLOAD = 8;
+/** PostgreSQL's limit is 8,000. */
+const PAYLOAD_BYTES = 7900;
 const MAX_UNSENT = 10_000;
 const QUIET_CHECK_MS = 10_000;
+
+/** JSON lists, each of the sender's id and as much news as fits. */
+function packed(senderId: string, news: News[]): string[] {
+  const payloads: string[][] = [];
+  let bytes = Infinity;
+  for (const item of news.map((each) => JSON.stringify(each))) {
+    const size = Buffer.byteLength(item) + 1;
+    if (bytes + size > PAYLOAD_BYTES) {
+      payloads.push([]);
+      bytes = 0;
+    }
+    payloads[payloads.length - 1].push(item);
+    bytes += size;
+  }
+  return payloads.map((items) => `["${senderId}",${items.join()}]`);
+}
 
 /**
  * NOTIFY is sent after the commit rather than inside it, where it would make all commits take turns.
@@ -31,6 +47,7 @@ export class Relay {
     private readonly url: string,
     private readonly bus: Bus,
     private readonly log: Log,
+    private readonly onReconnect: () => void,
   ) {
     bus.on('outgoing', (news) => {
       if (this.unsent.length < MAX_UNSENT) this.unsent.push(news);
@@ -70,9 +87,7 @@ export class Relay {
 
   private async sendAll(): Promise<void> {
     while (this.client && this.unsent.length > 0) {
-      const payloads: string[] = [];
-      while (this.unsent.length > 0)
-        payloads.push(JSON.stringify([this.id, ...this.unsent.splice(0, NEWS_PER_PAYLOAD)]));
+      const payloads = packed(this.id, this.unsent.splice(0));
       await this.query(`select pg_notify('${CHANNEL}', payload) from unnest($1::text[]) payload`, [payloads]);
       await sleep(GATHER_MS);
     }
@@ -97,6 +112,6 @@ export class Relay {
       await sleep(RETRY_MS);
       await this.connect().catch((err) => this.log.debug({ err }, 'The database is still unavailable'));
     }
-    if (!this.closed) this.bus.emit('gap');
+    if (!this.closed) this.onReconnect();
   }
 }

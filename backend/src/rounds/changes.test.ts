@@ -12,6 +12,7 @@ import {
 } from '../../test/rounds';
 import { startTestServer } from '../../test/server';
 import { roundChanges } from '../db/schema/rounds';
+import { CHANGES_BY_PLAYER } from './limits';
 import { loadRound } from './storage';
 
 const server = await startTestServer();
@@ -163,6 +164,25 @@ test('scores sent at once each get a revision, and storage gives back the round 
   const revisions = results.filter(({ status }) => status === 'applied').map((result) => result.revision);
   expect(revisions.sort((a, b) => a - b)).toEqual(revisions.map((_, index) => revision + 1 + index));
   expect((await loadRound(server.services.db, id, undefined)).round).toEqual(await readRound(ana, id));
+});
+
+test('a deleted account leaves its name in no stored event or refusal', async () => {
+  const zelda = await server.signUp('Zelda');
+  const { id } = await liveRound(ana, [ana, { name: 'Z', userId: zelda.id }, 'Cy']);
+  await zelda.post(`/rounds/${id}/open`);
+  await submit(ana, id, score('Z', 1, 4), change({ type: 'player.remove', playerId: 'Z' }));
+  const stored = async () => JSON.stringify(await server.services.db.select().from(roundChanges));
+  expect(await stored()).toContain('Zelda has scores');
+  await zelda.delete('/me');
+  expect(await stored()).not.toContain('Zelda');
+});
+
+test('a player who floods a round is told to wait, and others are not', async () => {
+  const { id } = await foursome();
+  await server.services.limiter.spend(CHANGES_BY_PLAYER, `${ben.id} ${id}`, CHANGES_BY_PLAYER.points);
+  const status = async (user) =>
+    (await user.put(`/rounds/${id}/scores`, { scores: [score('Cy', 1, 4)] })).status;
+  expect([await status(ben), await status(ana)]).toEqual([429, 200]);
 });
 
 describe('ending a round', () => {

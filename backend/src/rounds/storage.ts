@@ -96,13 +96,19 @@ export async function saveDraft(tx: Db, draft: Draft): Promise<void> {
   if (round !== before) await saveSnapshot(tx, draft, round);
   if (records.length > 0)
     await tx.insert(roundChanges).values(records.map((record) => ({ roundId, ...record })));
-  // Old events hold names that a deleted account must not leave behind, and a finished round needs none.
-  if (appliedTypes.has('seat.relink') || appliedTypes.has('round.finish')) {
-    const older = lt(roundChanges.revision, round.revision);
+  const ofRound = eq(roundChanges.roundId, roundId);
+  // Old events and refusals hold names that a deleted account must not leave behind.
+  const relinked = appliedTypes.has('seat.relink');
+  if (relinked) {
+    const error = sql`json_build_object('key', error->'key', 'message', 'That change did not count')`;
     await tx
       .update(roundChanges)
-      .set({ event: null })
-      .where(and(eq(roundChanges.roundId, roundId), isNotNull(roundChanges.event), older));
+      .set({ error })
+      .where(and(ofRound, isNotNull(roundChanges.error)));
+  }
+  if (relinked || appliedTypes.has('round.finish')) {
+    const older = and(ofRound, isNotNull(roundChanges.event), lt(roundChanges.revision, round.revision));
+    await tx.update(roundChanges).set({ event: null }).where(older);
   }
 }
 

@@ -79,23 +79,19 @@ export class RoundStore extends EventEmitter<StoreEvents> {
     return result;
   }
 
-  /** Work on one round waits its turn here, where waiting ties up no database connection. */
-  change<Result>(roundId: string, work: (scope: RoundsTransaction) => Promise<Result>): Promise<Result> {
-    return this.turns.take(roundId, () => this.transaction(work));
-  }
-
   /**
-   * Like `change`, for work that only sets scores. `guess` judges them against the copy in memory; if that
-   * copy was current and the changes new, one statement stores them. Otherwise `work` runs under the lock.
+   * Work on one round waits its turn here, where waiting ties up no database connection.
+   * Work that only sets scores may bring a `guess`, which judges them against the copy in memory. If that
+   * copy was current and the changes new, one statement stores them and `work` never runs.
    */
-  changeScores<Result>(
+  change<Result>(
     roundId: string,
-    guess: (draft: Draft) => Result | undefined,
     work: (scope: RoundsTransaction) => Promise<Result>,
+    guess?: (draft: Draft) => Result | undefined,
   ): Promise<Result> {
     return this.turns.take(roundId, async () => {
       const draft = new Draft(roundId, this.lastKnown(roundId) ?? null);
-      const result = guess(draft);
+      const result = guess?.(draft);
       if (result === undefined || !(await this.append(draft))) return this.transaction(work);
       this.announce(draft);
       return result;

@@ -1,12 +1,13 @@
 // The lower part of the Scorecard, all within the thumb's reach: the last step, the calls and the keypad.
 import { strokeDots } from '@carryover/core/games/dots';
+import { whose } from '@carryover/core/games/voice';
 import { seatById } from '@carryover/core/round/access';
 import { parOf, strokesOn } from '@carryover/core/round/holes';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { keyStakes } from '@/lib/scoring/keyStakes';
-import { lineupOn, voiceOf, whose } from '@/lib/scoring/naming';
+import { lineupOn, voiceOf } from '@/lib/scoring/naming';
 import { gamesIn } from '@/lib/scoring/news';
 import { noticeAt } from '@/lib/scoring/notice';
 import { offersAt } from '@/lib/scoring/offers';
@@ -16,6 +17,7 @@ import { subjectOf } from '@/lib/scoring/steps';
 import { space } from '@/lib/theme';
 import { BetBar } from './BetBar';
 import { confirmPickUp } from './confirmPickUp';
+import { useIsRoomy } from './dockSize';
 import { Keypad } from './Keypad';
 import { NoticeLine } from './NoticeLine';
 import { OnwardPanel } from './OnwardPanel';
@@ -39,11 +41,12 @@ export const Dock = memo(function Dock({ keeper, scoring, onOpenHole }: DockProp
   const { foursome, hole, playerId } = cursor;
   const voice = voiceOf(round, keeper.actorId);
   const editable = mayScore(round, keeper.actorId, foursome);
+  const isRoomy = useIsRoomy();
   const step = steps.at(-1);
   const subject = step && seatById(round, subjectOf(step).playerId);
   const canUndo = subject !== undefined && mayScore(round, keeper.actorId, subject.foursome);
   return (
-    <View style={styles.dock}>
+    <View style={[styles.dock, isRoomy && styles.roomy]}>
       <NoticeLine
         {...noticeAt(round, cursor, step, voice)}
         roundId={round.id}
@@ -78,4 +81,7 @@ export const Dock = memo(function Dock({ keeper, scoring, onOpenHole }: DockProp
   );
 });
 
-const styles = StyleSheet.create({ dock: { paddingHorizontal: space.md, paddingBottom: 6 } });
+const styles = StyleSheet.create({
+  dock: { paddingHorizontal: space.md, paddingBottom: 6 },
+  roomy: { paddingBottom: space.md },
+});

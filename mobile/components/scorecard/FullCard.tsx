@@ -1,5 +1,6 @@
 // The whole card, Out and In. Fixing a cell returns to the Scorecard, which is still on its hole.
 import { strokeDots } from '@carryover/core/games/dots';
+import { whose } from '@carryover/core/games/voice';
 import { foursomeNumbers, seatById, seatsIn } from '@carryover/core/round/access';
 import type { Strokes } from '@carryover/core/round/card';
 import { ordinal, parOf, playingOrder, positionOf, strokesOn } from '@carryover/core/round/holes';
@@ -12,7 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
-import { voiceOf, whose } from '@/lib/scoring/naming';
+import { voiceOf } from '@/lib/scoring/naming';
 import type { CellId } from '@/lib/scoring/news';
 import { mayScore } from '@/lib/scoring/places';
 import type { Scorekeeper } from '@/lib/scoring/scorekeeper';

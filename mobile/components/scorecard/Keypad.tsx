@@ -6,7 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/lib/theme';
-import { CAPTION_HEIGHT, KEY_GAP, useKeyHeight } from './dockSize';
+import { KEY_GAP, useKeypadSize } from './dockSize';
 import { Key, type KeyProps } from './Key';
 import { useKeyPress } from './useKeyPress';
 import { useSteadyHandler } from './useSteadyHandler';
@@ -58,7 +58,8 @@ export function Keypad({
   onClear,
 }: KeypadProps): ReactElement {
   const [high, setHigh] = useState(false);
-  const row = [styles.row, { height: useKeyHeight() }];
+  const size = useKeypadSize();
+  const row = [styles.row, { height: size.key }];
   const top = high ? HIGH : LOW;
   const pickUp = pickUpScore(par);
   const stakes = new Map(
@@ -97,7 +98,7 @@ export function Keypad({
   const mostThatCounts = `net double bogey ${netDoubleBogey(par, dots)}`;
   return (
     <View testID="keypad" role="group" aria-label={caption}>
-      <View style={styles.caption}>
+      <View style={[styles.caption, { height: size.caption }]}>
         <Text
           testID="keypad-caption"
           variant="label"
@@ -145,7 +146,7 @@ export function Keypad({
 
 const styles = StyleSheet.create({
   caption: {
-    height: CAPTION_HEIGHT,
+    paddingTop: space.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.row,

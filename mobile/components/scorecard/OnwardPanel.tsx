@@ -11,7 +11,7 @@ import type { Place } from '@/lib/scoring/cursor';
 import { homeFoursome, mayScore, placeOf } from '@/lib/scoring/places';
 import type { Scorekeeper } from '@/lib/scoring/scorekeeper';
 import { space } from '@/lib/theme';
-import { useKeypadHeight } from './dockSize';
+import { useKeypadSize } from './dockSize';
 
 interface Onward {
   title: string;
@@ -71,7 +71,7 @@ function onwardFrom({ round, place: { foursome, hole }, keeper }: OnwardPanelPro
 
 export function OnwardPanel(props: OnwardPanelProps): ReactElement {
   const { round, place, keeper } = props;
-  const minHeight = useKeypadHeight();
+  const minHeight = useKeypadSize().whole;
   const editable = mayScore(round, keeper.actorId, place.foursome);
   const { title, detail, button, onPress } = editable ? onwardFrom(props) : readOnly(props);
   return (

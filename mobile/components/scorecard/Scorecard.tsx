@@ -62,11 +62,7 @@ function Board({ keeper }: { keeper: Scorekeeper }): ReactElement {
         </View>
         {!isPinned && <Dock {...words} />}
       </ScrollView>
-      {isPinned && (
-        <View style={styles.pinned}>
-          <Dock {...words} />
-        </View>
-      )}
+      {isPinned && <Dock {...words} />}
       {openHole !== null && (
         <HoleSheet
           round={round}
@@ -123,7 +119,5 @@ export const Scorecard = memo(function Scorecard(props: ScorecardProps): ReactEl
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  // Or a browser takes a thumb that slides on a key for a scroll.
-  pinned: { touchAction: 'none' },
   upper: { flexGrow: 1, gap: 6, paddingHorizontal: space.md, paddingTop: 2 },
 });

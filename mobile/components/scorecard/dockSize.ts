@@ -2,15 +2,14 @@
 import { useWindowDimensions } from 'react-native';
 
 export const KEY_GAP = 5;
-export const CAPTION_HEIGHT = 22;
 
 const ROOMY_HEIGHT = 760;
 
 export const useIsRoomy = (): boolean => useWindowDimensions().height >= ROOMY_HEIGHT;
 
-export function useKeyHeight(): number {
+export function useKeypadSize(): { caption: number; key: number; whole: number } {
   const { height, fontScale } = useWindowDimensions();
-  return height >= ROOMY_HEIGHT || fontScale > 1.1 ? 58 : 50;
+  const caption = height >= ROOMY_HEIGHT ? 36 : 26;
+  const key = height >= ROOMY_HEIGHT || fontScale > 1.1 ? 58 : 50;
+  return { caption, key, whole: caption + 2 * key + KEY_GAP };
 }
-
-export const useKeypadHeight = (): number => CAPTION_HEIGHT + 2 * useKeyHeight() + KEY_GAP;

@@ -1,5 +1,5 @@
-// Presses a key as the finger lifts. A browser's click comes later, and never comes for a thumb that slid a
-// little or that landed before the other had lifted.
+// Presses a key as the finger lifts. A browser's click comes later, and never comes for a thumb that
+// landed before the other had lifted.
 import type { TouchEvent } from 'react';
 
 export const pressOnLift = (onPress: () => void): object => ({

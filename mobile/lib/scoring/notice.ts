@@ -1,7 +1,7 @@
 // The words above the keypad: what the newest step did, or else how the last hole went.
 import { cubeTurn } from '@carryover/core/games/cubeTurn';
 import { otherSide, sideOf } from '@carryover/core/games/sides';
-import { nameOf, type Voice } from '@carryover/core/games/voice';
+import { nameOf, sideDoes, sideName, type Voice, whose } from '@carryover/core/games/voice';
 import { formatMoney, formatSigned } from '@carryover/core/money/format';
 import { holeResults } from '@carryover/core/money/holeWords';
 import { holeNets } from '@carryover/core/money/ledger';
@@ -20,7 +20,6 @@ import {
 import type { Round } from '@carryover/core/round/round';
 import { pickUpScore, scoreName } from '@carryover/core/round/scoring';
 import type { Place } from './cursor';
-import { sideDoes, sideName, whose } from './naming';
 import { movedBy } from './news';
 import type { Alert } from './scorekeeper';
 import type { ScoreStep, Step } from './steps';

@@ -1,7 +1,7 @@
 // The presses and Cube calls that one foursome may make or take back right now.
 import { cubeTurn } from '@carryover/core/games/cubeTurn';
 import { pressOffers, withdrawablePresses } from '@carryover/core/games/presses';
-import type { Voice } from '@carryover/core/games/voice';
+import { sideDoes, sideName, type Voice } from '@carryover/core/games/voice';
 import { formatMoney } from '@carryover/core/money/format';
 import { seatsIn } from '@carryover/core/round/access';
 import type { CubeAction, Game } from '@carryover/core/round/card';
@@ -10,7 +10,6 @@ import { isComplete, ordinal, positionOf } from '@carryover/core/round/holes';
 import type { Round } from '@carryover/core/round/round';
 import { holeInPlay } from '@carryover/core/round/scoring';
 import type { Place } from './cursor';
-import { sideDoes, sideName } from './naming';
 import { gamesIn } from './news';
 import { undoing } from './steps';
 

@@ -16,7 +16,6 @@ const mockSystem = { url: '', onUrl: undefined };
 jest.mock('expo-linking', () => ({
   createURL: (path) => `carryover://${path}`,
   getLinkingURL: () => mockSystem.url,
-  getInitialURL: async () => mockSystem.url,
   addEventListener(_type, listener) {
     mockSystem.onUrl = listener;
     return { remove() {} };
@@ -51,7 +50,9 @@ const REPLIES = {
 
 /** Starts the app as the system would, and returns a way to hand it a link while it runs. */
 function launch(url: string) {
+  // The router asks expo-linking on iOS, and React Native on Android.
   mockSystem.url = url;
+  Linking.getInitialURL.mockResolvedValue(url);
   renderRouter(
     {
       '+native-intent': nativeIntent,

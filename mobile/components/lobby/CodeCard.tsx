@@ -1,6 +1,6 @@
 // The ways into a round: its code to read out, its QR to hold up, and its link to send.
 import { joinPath, roundInvitation } from '@carryover/core/round/invitation';
-import { type ReactElement, useRef, useState } from 'react';
+import { memo, type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type QrPicture, QrPlate } from '@/components/join/QrPlate';
 import { Button } from '@/components/ui/Button';
@@ -46,7 +46,8 @@ function LargeQr({ code, url, onClose }: { code: string; url: string; onClose: (
   );
 }
 
-function Links({ code, courseName }: { code: string; courseName: string }): ReactElement {
+// The QR is not drawn again for each arrival.
+const Links = memo(function Links({ code, courseName }: { code: string; courseName: string }) {
   const { data: publicUrl, error, refetch, isFetching } = usePublicUrl();
   const [enlarged, setEnlarged] = useState(false);
   if (publicUrl === undefined) {
@@ -77,7 +78,7 @@ function Links({ code, courseName }: { code: string; courseName: string }): Reac
       {enlarged && <LargeQr code={code} url={url} onClose={() => setEnlarged(false)} />}
     </View>
   );
-}
+});
 
 export function CodeCard(): ReactElement {
   const { joinCode, joiningOpen, courseName } = useCurrentRound().round;

@@ -112,6 +112,20 @@ test('long names, namesakes, partners and a late arrival', async ({ api, phone }
   await expect(page.getByTestId('dots-p0')).toBeInViewport({ ratio: 1 });
 });
 
+test('in a phone browser’s short window the selected player stays in view', async ({ api, phone }) => {
+  const round = await api.createRound(await api.signUp('Ana'), { games: [{ type: 'skins' }] });
+  const guest = await api.join(null, round, { playerId: 'Dee' });
+  const page = await phone({
+    guest,
+    path: scorecardPath(round),
+    context: { viewport: { width: 375, height: 548 } },
+  });
+  await keyIn(page, 5, 5, 5);
+  await expect(page.getByTestId('score-Dee')).toBeInViewport({ ratio: 1 });
+  await keyIn(page, 4);
+  await expect(page.getByTestId('net-Dee')).toBeInViewport({ ratio: 1 });
+});
+
 test('a short window scrolls, and the light theme is one tap away', async ({ api, phone }) => {
   const ana = await api.signUp('Ana');
   const round = await api.createRound(ana, { players: [ana, 'Ben'], games: [{ type: 'skins' }] });

@@ -8,7 +8,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
-import type { CellId } from '@/lib/scoring/news';
+import type { CellId } from '@/lib/scoring/cursor';
 import { space, TAP_SIZE, themedStyles } from '@/lib/theme';
 import { ScoreMark } from './ScoreMark';
 

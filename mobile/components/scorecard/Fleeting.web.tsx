@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { FleetingProps } from './Fleeting';
 
-export function Fleeting({ ms, still, children }: FleetingProps): ReactElement {
+export function Fleeting({ ms, still, style, children }: FleetingProps): ReactElement {
   const timing = { animationDuration: `${ms}ms`, animationFillMode: 'both' } as ViewStyle;
-  return <View style={[still ? styles.fade : styles.swell, timing]}>{children}</View>;
+  return <View style={[style, still ? styles.fade : styles.swell, timing]}>{children}</View>;
 }
 
 const FADE = { '0%': { opacity: 0 }, '15%': { opacity: 1 }, '75%': { opacity: 1 }, '100%': { opacity: 0 } };
 const SWELL = {
-  '0%': { transform: 'scale(0.7)' },
-  '15%': { transform: 'scale(1.05)' },
+  '0%': { transform: 'scale(0.8)' },
+  '15%': { transform: 'scale(1.04)' },
   '75%': { transform: 'scale(1)' },
 };
 

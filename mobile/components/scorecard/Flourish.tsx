@@ -6,7 +6,7 @@ import { scoreName } from '@carryover/core/round/scoring';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import type { CellId } from '@/lib/scoring/news';
+import type { CellId } from '@/lib/scoring/cursor';
 import { radius, space, themedStyles } from '@/lib/theme';
 import { reducedMotion } from '@/lib/theme/motion';
 import { Fleeting } from './Fleeting';
@@ -34,7 +34,7 @@ export function Flourish({ card, feat, voice, hidden }: FlourishProps): ReactEle
   if (strokes === null || strokes >= par) return null;
   return (
     <View testID="flourish" aria-hidden style={[StyleSheet.absoluteFill, styles.stage]}>
-      <Fleeting key={`${hole} ${playerId}`} ms={SHOWN_MS} still={reducedMotion.get()}>
+      <Fleeting key={`${hole} ${playerId}`} ms={SHOWN_MS} still={reducedMotion.get()} style={styles.curtain}>
         <View style={styles.plate}>
           <View style={styles.diamond} />
           <Text variant="figure" tone="accent" style={styles.feat}>
@@ -51,7 +51,8 @@ export function Flourish({ card, feat, voice, hidden }: FlourishProps): ReactEle
 }
 
 const useStyles = themedStyles((colors) => ({
-  stage: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  stage: { overflow: 'hidden', pointerEvents: 'none' },
+  curtain: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.page },
   plate: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -14,7 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { voiceOf } from '@/lib/scoring/naming';
-import type { CellId } from '@/lib/scoring/news';
+import type { CellId } from '@/lib/scoring/cursor';
 import { mayScore } from '@/lib/scoring/places';
 import type { Scorekeeper } from '@/lib/scoring/scorekeeper';
 import { useSignal } from '@/lib/signal';

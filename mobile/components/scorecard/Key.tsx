@@ -30,13 +30,14 @@ function PlainKey<Id extends string | number>(props: KeyProps<Id>): ReactElement
       label={label}
       disabled={disabled}
       onPress={press}
-      {...(!disabled && pressOnLift(press))}
+      {...(typeof id === 'number' && pressOnLift(press))}
       style={[styles.key, styles[look]]}
     >
       <Text
         variant={worded ? 'row' : 'figure'}
         tone={FACE_TONES[look]}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
         style={worded ? styles.word : styles.figure}
       >
@@ -47,6 +48,7 @@ function PlainKey<Id extends string | number>(props: KeyProps<Id>): ReactElement
           variant="detail"
           tone={look === 'solid' ? 'onAccent' : hintTone}
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.2}
           style={styles.hint}
         >
@@ -65,6 +67,6 @@ const useStyles = themedStyles((colors) => ({
   tinted: { borderColor: colors.accent, backgroundColor: colors.tint },
   solid: { borderColor: colors.accent, backgroundColor: colors.accent },
   figure: { fontSize: 25, lineHeight: 27 },
-  word: { fontSize: 14, lineHeight: 19 },
+  word: { fontSize: 13, letterSpacing: -0.2, lineHeight: 19 },
   hint: { maxWidth: '96%', fontSize: 11, lineHeight: 14, fontWeight: '600' },
 }));

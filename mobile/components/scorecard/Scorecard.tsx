@@ -1,5 +1,6 @@
 // The Scorecard. The keypad is pinned to the foot of the screen, and the rest scrolls only if it must.
 import { seatsIn } from '@carryover/core/round/access';
+import { hasHole } from '@carryover/core/round/holes';
 import { router, useIsFocused } from 'expo-router';
 import { memo, type ReactElement, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -63,7 +64,7 @@ function Board({ keeper }: { keeper: Scorekeeper }): ReactElement {
         {!isPinned && <Dock {...words} />}
       </ScrollView>
       {isPinned && <Dock {...words} />}
-      {openHole !== null && (
+      {openHole !== null && hasHole(round, openHole) && (
         <HoleSheet
           round={round}
           place={{ foursome: cursor.foursome, hole: openHole }}

@@ -4,7 +4,7 @@ import type { Card } from '@carryover/core/round/card';
 import { parOf } from '@carryover/core/round/holes';
 import { pickUpScore } from '@carryover/core/round/scoring';
 import { confirm } from '@/components/ui/confirm';
-import type { CellId } from '@/lib/scoring/news';
+import type { CellId } from '@/lib/scoring/cursor';
 
 /** Enters at once unless the pick-up would win the hole, when it asks first. */
 export function confirmPickUp(

@@ -10,6 +10,6 @@ export const useIsRoomy = (): boolean => useWindowDimensions().height >= ROOMY_H
 export function useKeypadSize(): { caption: number; key: number; whole: number } {
   const { height, fontScale } = useWindowDimensions();
   const caption = height >= ROOMY_HEIGHT ? 36 : 26;
-  const key = height >= ROOMY_HEIGHT || fontScale > 1.1 ? 58 : 50;
+  const key = height >= ROOMY_HEIGHT || fontScale > 1.1 ? 58 : 48;
   return { caption, key, whole: caption + 2 * key + KEY_GAP };
 }

@@ -2,7 +2,11 @@
 import { seatsIn } from '@carryover/core/round/access';
 import { holeAfter, isInOn, strokesOn } from '@carryover/core/round/holes';
 import type { Round } from '@carryover/core/round/round';
-import type { CellId } from './news';
+
+export interface CellId {
+  playerId: string;
+  hole: number;
+}
 
 export interface Place {
   foursome: number;

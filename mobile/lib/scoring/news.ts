@@ -5,14 +5,10 @@ import { allPresses } from '@carryover/core/games/presses';
 import { netsOf } from '@carryover/core/money/ledger';
 import { seatById, seatsIn } from '@carryover/core/round/access';
 import type { Game, Press } from '@carryover/core/round/card';
-import { playingOrder, strokesOn } from '@carryover/core/round/holes';
+import { isComplete, playingOrder, positionOf, strokesOn } from '@carryover/core/round/holes';
 import type { Correction, Round } from '@carryover/core/round/round';
-import { isSamePress, type ScoreStep, type Step, subjectOf } from './steps';
-
-export interface CellId {
-  playerId: string;
-  hole: number;
-}
+import { type CellId, cellKey, type Cursor } from './cursor';
+import { isCorrection, isSamePress, type ScoreStep, type Step, subjectOf, withStep } from './steps';
 
 export function gamesIn(round: Round, foursome: number): Game[] {
   const ids = seatsIn(round, foursome).map(({ playerId }) => playerId);
@@ -35,7 +31,7 @@ export function movedBy(round: Round, { playerId, hole, from }: Correction): (pl
 }
 
 /** Corrections to this card, and those to another that moved this card's money. */
-export function newCorrections(before: Round, round: Round, foursome: number): ScoreStep[] {
+function newCorrections(before: Round, round: Round, foursome: number): ScoreStep[] {
   if (round.history === before.history) return [];
   const known = new Set(before.history.map(({ changeId }) => changeId));
   const seats = seatsIn(round, foursome);
@@ -48,6 +44,34 @@ export function newCorrections(before: Round, round: Round, foursome: number): S
     const stepped = from !== null && to !== null && Math.abs(to - from) === 1;
     return [{ kind: 'score', ...correction, by, at, stepped }];
   });
+}
+
+export function withCorrections(
+  steps: readonly Step[],
+  before: Round,
+  round: Round,
+  { foursome, unseen }: Cursor,
+): readonly Step[] {
+  // Someone stepping up from par to a first score is not correcting anything.
+  const isFirstScore = ({ playerId, hole, stepped }: ScoreStep): boolean =>
+    stepped && unseen.includes(cellKey(playerId, hole)) && !isComplete(round, seatsIn(round, foursome), hole);
+  return newCorrections(before, round, foursome)
+    .filter((step) => !isFirstScore(step))
+    .reduce((all, step) => {
+      const added = withStep(all, step);
+      // Nor is filling a cell that was cleared before anything on this screen.
+      return added.at(-1) === step && step.from === null ? all : added;
+    }, steps);
+}
+
+/** Once another phone scores a later hole, only corrections are still news. */
+export function stillCurrent(
+  round: Round,
+  steps: readonly Step[],
+  filled: readonly CellId[],
+): readonly Step[] {
+  const furthest = Math.max(-1, ...filled.map(({ hole }) => positionOf(round, hole)));
+  return steps.filter((step) => isCorrection(step) || positionOf(round, subjectOf(step).hole) >= furthest);
 }
 
 /** Presses and Cube calls, whichever phone recorded them. */

@@ -3,17 +3,17 @@ import { wouldWinHole } from '@carryover/core/games/holePlay';
 import { seatById, seatOf, seatsIn } from '@carryover/core/round/access';
 import type { Press, Strokes } from '@carryover/core/round/card';
 import type { Outcome, PlayerEdit } from '@carryover/core/round/changes';
-import { hasHole, isComplete, parOf, playingOrder, positionOf, strokesOn } from '@carryover/core/round/holes';
+import { hasHole, parOf, playingOrder, positionOf, strokesOn } from '@carryover/core/round/holes';
 import { LIMITS } from '@carryover/core/round/limits';
 import type { Round } from '@carryover/core/round/round';
 import { pickUpScore } from '@carryover/core/round/scoring';
 import type { Feel } from '../haptics';
 import { createSignal, type Signal } from '../signal';
 import * as cursors from './cursor';
-import type { Cursor, Place } from './cursor';
-import { type CellId, newAutomaticPress, newCalls, newCorrections, newlyFilled, pressesIn } from './news';
+import type { CellId, Cursor, Place } from './cursor';
+import { newAutomaticPress, newCalls, newlyFilled, pressesIn, stillCurrent, withCorrections } from './news';
 import { homeFoursome, mayScore, openingPlace, placeOf } from './places';
-import { isCorrection, isSamePress, standing, type Step, subjectOf, undoing, withStep } from './steps';
+import { isSamePress, standing, type Step, subjectOf, undoing, withStep } from './steps';
 
 /** Long enough to notice a score that another phone has entered. */
 export const NOTICE_MS = 1500;
@@ -69,24 +69,16 @@ export class Scorekeeper {
       return this.openCard(homeFoursome(round, this.actorId), round);
 
     const filled = newlyFilled(before, round, cursor.foursome);
-    const furthest = Math.max(-1, ...filled.map(({ hole }) => positionOf(round, hole)));
-    const current = known.filter(
-      (step) => isCorrection(step) || positionOf(round, subjectOf(step).hole) >= furthest,
-    );
     const moved = cursors.afterOutsideChange(round, cursor, filled);
-    // Someone stepping up from par to a first score is not correcting anything.
-    const isFirstScore = ({ playerId, hole }: CellId): boolean =>
-      moved.unseen.includes(cursors.cellKey(playerId, hole)) &&
-      !isComplete(round, seatsIn(round, cursor.foursome), hole);
-    const steps = newCorrections(before, round, cursor.foursome)
-      .filter((step) => !(step.stepped && isFirstScore(step)))
-      .reduce((all: readonly Step[], step) => {
-        const added = withStep(all, step);
-        // A cell that was cleared long ago and has now been filled is an ordinary first score.
-        return added.at(-1) === step && step.from === null ? all : added;
-      }, current);
+    const steps = withCorrections(stillCurrent(round, known, filled), before, round, moved);
     this.show({ round, cursor: moved, steps });
     if (filled.length > 0) this.catchUpLater();
+  };
+
+  /** The golfer has seen the screen as it is now. */
+  catchUp = (): void => {
+    const { round, cursor } = this.state.get();
+    this.show({ cursor: cursors.caughtUp(round, cursor) });
   };
 
   /** A key of the keypad. */
@@ -226,6 +218,7 @@ export class Scorekeeper {
     const winner = this.pickUps.find(
       (cell) =>
         cell.hole === hole &&
+        seatById(round, cell.playerId) &&
         wouldWinHole(round, cell.playerId, hole, strokes) &&
         strokesOn(round, cell.playerId, hole) === strokes,
     );
@@ -236,10 +229,7 @@ export class Scorekeeper {
   private catchUpLater(): void {
     clearTimeout(this.catchUpTimer);
     if (this.state.get().cursor.unseen.length === 0) return;
-    this.catchUpTimer = setTimeout(() => {
-      const { round, cursor } = this.state.get();
-      this.show({ cursor: cursors.caughtUp(round, cursor) });
-    }, NOTICE_MS);
+    this.catchUpTimer = setTimeout(this.catchUp, NOTICE_MS);
   }
 
   private show(changed: Partial<Scoring>): void {

@@ -43,6 +43,7 @@ export function useScorekeeper(): Scorekeeper | undefined {
       if (latest) keeper.follow(latest);
     };
     follow();
+    keeper.catchUp();
     return client.store.subscribe(follow);
   }, [keeper, roundId]);
 

@@ -3,11 +3,11 @@ import { SCAN_PROBLEMS } from '@carryover/core/protocol/scans';
 import { holeNumbers, type Layout } from '@carryover/core/round/holes';
 import { ScanFailure } from './failures';
 import { searchForAnchors, type Anchor } from './grid/anchors';
-import { fitGrid, type Grid } from './grid/grid';
+import { fitGrid, type Grid, runsPast } from './grid/grid';
 import { NINE } from './grid/runs';
 import type { Likeness } from './grid/shapes';
 import type { Raster } from './image/raster';
-import { couldBePars, readNine, writtenCount, type Nine } from './nine';
+import { isPrintedPar, readNine, writtenCount, type Nine } from './nine';
 import { sum } from './numbers';
 import type { Recognizer } from './text/recognizer';
 
@@ -20,7 +20,7 @@ export interface PlacedNine extends Nine {
 const MAX_NINES = 4;
 
 const scoresOn = (nine: Nine): number =>
-  sum(nine.lines.filter((line) => !(line.printed && couldBePars(line))).map(writtenCount));
+  sum(nine.lines.filter((line) => !isPrintedPar(line)).map(writtenCount));
 
 /** Where another anchor's middle lies from a grid's, in hole widths along and across it. */
 export function bearing({ sheet, anchor }: Grid, other: Anchor): { along: number; across: number } {
@@ -40,7 +40,7 @@ function place(nines: Nine[], wanted: (1 | 10)[]): PlacedNine[] {
   if (matches.every((nine) => nine !== undefined))
     return matches.map((nine, index) => ({ ...nine, firstHole: wanted[index], numbered: true }));
   const chosen = fullest.slice(0, wanted.length).sort(readingOrder);
-  // The same nine's numbers may be printed twice, once above each pair of players.
+  // Nines side by side are played left to right. One above another may be the same nine twice.
   const isSideBySide =
     chosen.length === 2 && Math.abs(bearing(chosen[0].grid, chosen[1].grid.anchor).along) > NINE / 2;
   return chosen.map((nine, index) => {
@@ -66,7 +66,14 @@ export async function findNines(
   const search = searchForAnchors(photo, likeness, recognize);
   const holeRows = (await search.holeRows(wanted)).slice(0, MAX_NINES);
   const nines: Nine[] = [];
-  for (const anchor of holeRows) nines.push(await readNine(fitGrid(photo, anchor, holeRows), recognize));
+  // On a card numbered to 18, a second line of the same numbers is a reminder halfway down the same table.
+  const isEighteen = holeRows.some((anchor) => anchor.firstHole === 10);
+  for (const anchor of holeRows) {
+    if (nines.some(({ grid }) => grid.anchor.firstHole === anchor.firstHole && runsPast(grid, anchor)))
+      continue;
+    const others = holeRows.filter((other) => !isEighteen || other.firstHole !== anchor.firstHole);
+    nines.push(await readNine(fitGrid(photo, anchor, others), recognize));
+  }
 
   const isNew = (anchor: Anchor): boolean =>
     nines.every(({ grid }) => Math.abs(bearing(grid, anchor).along) > NINE - 1);

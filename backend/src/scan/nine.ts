@@ -45,6 +45,8 @@ export const couldBePars = ({ numbers }: Line): boolean =>
   numbers.filter((par) => par >= LIMITS.minPar && par <= LIMITS.maxPar).length >= NINE - 2 &&
   sum(numbers.map((par) => par || 4)) <= 41;
 
+export const isPrintedPar = (line: Line): boolean => line.printed && couldBePars(line);
+
 function couldBeScores(line: Line): boolean {
   const numbers = line.numbers.filter((number) => !Number.isNaN(number));
   const isIndex =

@@ -5,7 +5,7 @@ import { bearing, type PlacedNine } from './findNines';
 import { heightBetween } from './grid/rows';
 import { NINE } from './grid/runs';
 import { assignOwners, nameEvidence, type Owner } from './names';
-import { couldBePars, placeOf, writtenCount, type Line } from './nine';
+import { couldBePars, isPrintedPar, placeOf, writtenCount, type Line } from './nine';
 import type { Recognizer } from './text/recognizer';
 
 export interface Half {
@@ -28,8 +28,6 @@ const SPARSEST_EXTRA = 0.6;
 /** And where every player's row has been found. */
 const SPARSEST_SPARE = 0.85;
 
-const isPrintedPar = (line: Line): boolean => line.printed && couldBePars(line);
-
 async function playersOn(nine: PlacedNine, names: string[], recognize: Recognizer): Promise<PlayerLine[]> {
   const found: { line: Line; evidence: number[] }[] = [];
   for (const line of nine.lines) {
@@ -42,9 +40,11 @@ async function playersOn(nine: PlacedNine, names: string[], recognize: Recognize
   }
   const fullest = Math.max(...found.map(({ line }) => writtenCount(line)));
   const least = fullest * (found.length > names.length ? SPARSEST_EXTRA : SPARSEST);
-  const rows = found
+  const likeliest = found
     .filter(({ line, evidence }) => writtenCount(line) > least || Math.max(...evidence) > NAMED)
+    .sort((a, b) => Math.max(...b.evidence) - Math.max(...a.evidence))
     .slice(0, MAX_ROWS);
+  const rows = found.filter((row) => likeliest.includes(row));
   const owners = assignOwners(
     rows.map((row) => row.evidence),
     names.length,
@@ -54,8 +54,7 @@ async function playersOn(nine: PlacedNine, names: string[], recognize: Recognize
     const { player, named } = owners[row];
     if (player === null && everyoneIsNamed && writtenCount(line) < fullest * SPARSEST_SPARE) return [];
     // A par row taken for handwriting must not fall to whoever is left over.
-    const mayBePars =
-      player !== null && evidence[player] < 1 && couldBePars(line) && !nine.lines.some(isPrintedPar);
+    const mayBePars = player !== null && evidence[player] < NAMED && couldBePars(line);
     return { player, named: named && !mayBePars, halves: [{ nine, line, joined: true }] };
   });
 }
@@ -65,7 +64,9 @@ function driftBetween(front: PlacedNine, back: PlacedNine): ((from: Line, to: Li
   const offsetOf = (nine: PlacedNine, line: Line): number =>
     placeOf(nine.grid, line.span, nine === front ? 'last' : 'first').offset;
   const [frontPar, backPar] = [front, back].map((nine) => nine.lines.find(isPrintedPar));
-  const bothNumbered = [front, back].every(({ grid }) => grid.anchor.firstHole !== null);
+  const { along, across } = bearing(front.grid, back.grid.anchor);
+  const bothNumbered =
+    [front, back].every(({ grid }) => grid.anchor.firstHole !== null) && Math.abs(across) < along * 0.25;
   const shift = bothNumbered ? 0 : frontPar && backPar && offsetOf(back, backPar) - offsetOf(front, frontPar);
   if (shift === undefined) return null;
   return (from, to) =>

@@ -5,6 +5,7 @@ import { slotOf } from '@carryover/core/round/holes';
 import { lookAgain } from './cells/figures';
 import { ScanFailure } from './failures';
 import { findNines } from './findNines';
+import { isRuled } from './grid/grid';
 import { NINE } from './grid/runs';
 import { loadLikeness } from './grid/shapes';
 import { decodePhoto } from './image/decode';
@@ -29,9 +30,10 @@ interface SeenHalf extends Half {
 
 function cellsOf(photo: Raster, half: SeenHalf, notation: Notation, trusted: boolean): ScanCell[] {
   const { nine, line, joined, pars } = half;
+  const isPlaced = joined && nine.numbered && isRuled(nine.grid, line.span);
   return judgeNine(line.looks, pars, notation).flatMap((verdict, offset) => {
     if (verdict === null) return [];
-    const { strokes, confidence } = trusted && joined && nine.numbered ? verdict : doubted(verdict);
+    const { strokes, confidence } = trusted && isPlaced ? verdict : doubted(verdict);
     return {
       hole: nine.firstHole + offset,
       strokes,

@@ -12,14 +12,12 @@ const row = (playerId: string | null, written: string, named = true): ReviewRow 
   nameSpot: spot,
   notation: 'strokes',
   checks: {},
-  cells: written
-    .split(' ')
-    .map((cell, slot) => ({
-      hole: slot + 1,
-      strokes: parseInt(cell) || null,
-      confidence: cell.endsWith('?') ? 0.89 : 0.9,
-      spot,
-    })),
+  cells: written.split(' ').map((cell, slot) => ({
+    hole: slot + 1,
+    strokes: parseInt(cell) || null,
+    confidence: cell.endsWith('?') ? 0.89 : 0.9,
+    spot,
+  })),
 });
 
 function review({ round }: Table, rows: ReviewRow[]) {

@@ -6,7 +6,7 @@ import { actorIn, passOf, type Session } from '../session/session';
 import { useSignal } from '../signal';
 import { unsentCount } from '../store/selectors';
 import { useAppSelector } from '../store/useAppSelector';
-import { client } from '../sync/appClient';
+import { client, deviceClock } from '../sync/appClient';
 import { newId } from '../sync/newId';
 import type { ScanJob } from './job';
 import { photoStore } from './photoStore';
@@ -18,13 +18,7 @@ const isOwn = (session: Session, { actorId, roundId }: ScanJob): boolean =>
 export const scans = new ScanQueue({
   storage: AsyncStorage,
   photos: photoStore,
-  clock: {
-    now: Date.now,
-    after(ms, run) {
-      const timer = setTimeout(run, ms);
-      return () => clearTimeout(timer);
-    },
-  },
+  clock: deviceClock,
   random: Math.random,
   newId,
   send: scansApi.read,

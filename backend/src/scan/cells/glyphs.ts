@@ -48,7 +48,7 @@ const encloses = (outer: Box, inner: Box): boolean =>
   outer.bottom > inner.bottom - 2 &&
   heightOf(inner) > heightOf(outer) * 0.35;
 
-/** The strokes that belong to the cell: not specks, scraps of ruling or the tail of a neighbour. */
+/** The strokes that belong to the cell: not specks, a small count of putts, scraps of ruling or the tail of a neighbour. */
 function strokesIn(area: Raster, cell: Box, level: number): Blob[] {
   const own = (blobs: Blob[]): Blob[] =>
     blobs.filter(
@@ -78,6 +78,9 @@ function strokesIn(area: Raster, cell: Box, level: number): Blob[] {
     const touches =
       blob.left < near.right && blob.right > near.left && blob.top < near.bottom && blob.bottom > near.top;
     const share = blob.pixels.length / main.pixels.length;
+    const isPutts =
+      heightOf(blob) < heightOf(main) * 0.5 && heightOf(blob) > widthOf(blob) && blob.left > main.right;
+    if (isPutts) return false;
     return share > 0.3 || (share > 0.08 && touches) || (share > 0.15 && y > main.top && y < main.bottom);
   });
 }

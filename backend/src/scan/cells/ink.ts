@@ -70,12 +70,15 @@ function insides(raster: Raster, cells: Box[]): number[] {
   return values.length > 0 ? values : [0];
 }
 
-/** Par rows are often white on a colour. */
+/** Par rows are often white on a colour. Each cell votes for itself, so that a shadow across the row cannot fool it. */
 function darkOnLight(picture: Raster, cells: Box[]): Raster {
-  const shades = insides(picture, cells);
-  const paper = median(shades);
-  const isLightOnDark = quantile(shades, 0.98) - paper > Math.max(25, 1.5 * (paper - quantile(shades, 0.02)));
-  return isLightOnDark ? mapped(picture, (shade) => 255 - shade) : picture;
+  const votes = cells.map((cell) => {
+    const shades = insides(picture, [cell]);
+    const paper = median(shades);
+    const [lighter, darker] = [quantile(shades, 0.98) - paper, paper - quantile(shades, 0.02)];
+    return Math.max(lighter, darker) < 15 ? 0 : lighter > 1.5 * darker ? 1 : -1;
+  });
+  return sum(votes) > cells.length / 5 ? mapped(picture, (shade) => 255 - shade) : picture;
 }
 
 /** Rubs out long straight strokes at the cells' edges, and mends the writing that crossed them. */

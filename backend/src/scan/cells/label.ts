@@ -1,5 +1,6 @@
 // Reads the heading of a row: a player's name, or the word "Par".
-import { labelSpan, type Grid } from '../grid/grid';
+import type { Grid } from '../grid/grid';
+import { labelSpan } from '../grid/labelSpan';
 import type { Span } from '../grid/rows';
 import { type Blob, findBlobs } from '../image/blobs';
 import {

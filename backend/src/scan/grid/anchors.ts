@@ -24,7 +24,8 @@ interface Candidate extends Anchor {
 
 const PARS = [3, 4, 5];
 const SHORTLIST = 6;
-const LEAST_SCORE = 0.1;
+/** Two-figure numbers all begin alike, so they stand out less from their rivals. */
+const LEAST_SCORE = { 1: 0.2, 10: 0.11, pars: 0.2 };
 /** Small print stands out from a small neighbourhood, and large print from a large one. */
 const NEIGHBOURHOODS = [12, 6, 24];
 
@@ -113,8 +114,13 @@ async function readsAsExpected(photo: Raster, anchor: Anchor, recognize: Recogni
 const agrees = (a: Anchor, b: Anchor): boolean =>
   a.downward === b.downward && Math.cos(headingOf(a) - headingOf(b)) > 0.8;
 
+function depthOf({ places: [{ x, y }] }: Anchor, reference: Anchor): number {
+  const angle = textAngleOf(reference);
+  return y * Math.cos(angle) - x * Math.sin(angle);
+}
+
 export interface AnchorSearch {
-  /** Looks harder until it has each of the wanted nines. */
+  /** Looks harder until it has each of the wanted nines. The highest on the card comes first. */
   holeRows(wanted: (1 | 10)[]): Promise<Anchor[]>;
   parRows(isWanted: (anchor: Anchor) => boolean): Promise<Anchor[]>;
 }
@@ -130,7 +136,7 @@ export function searchForAnchors(photo: Raster, likeness: Likeness, recognize: R
     const listed = shortlist(among.filter(isOpen));
     for (const candidate of listed)
       if (
-        candidate.score > Math.max(LEAST_SCORE, listed[0].score * 0.6) &&
+        candidate.score > Math.max(LEAST_SCORE[firstHole ?? 'pars'], listed[0].score * 0.6) &&
         isOpen(candidate) &&
         (await readsAsExpected(photo, candidate, recognize))
       )
@@ -149,7 +155,7 @@ export function searchForAnchors(photo: Raster, likeness: Likeness, recognize: R
         await confirm(fresh, 10);
         if (hasAll()) break;
       }
-      return [...found];
+      return found.toSorted((a, b) => depthOf(a, found[0]) - depthOf(b, found[0]));
     },
     async parRows(isWanted) {
       await confirm(candidates.filter(isWanted), null);

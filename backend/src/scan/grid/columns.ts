@@ -26,7 +26,8 @@ function fit(
   samples?: number,
 ): number {
   const at = (offset: number): Point => ({ x: x + slope * offset, y: y + offset });
-  return coverage(sheet.upright, at(from), at(to), samples) ** 2;
+  // A path through a column of figures is partly on strokes, which must count for nothing.
+  return (Math.max(0, coverage(sheet.upright, at(from), at(to), samples) - 0.25) / 0.75) ** 1.5;
 }
 
 /** The lines lie about halfway between the anchor's figures, and lean as the camera did. */
@@ -43,13 +44,14 @@ function combAt(sheet: Sheet, places: Point[], y: number): Comb {
       const scoreAt = (shift: number): number =>
         fit(sheet, middle + shift, slope, y, -3 * pitch, 0, 40) +
         fit(sheet, middle + shift, slope, y, 0, 3 * pitch, 40) -
-        (0.4 * Math.abs(shift)) / pitch;
+        (0.4 * Math.abs(shift)) / pitch -
+        0.3 * Math.abs(slope);
       const shift = best(shifts, scoreAt);
       return { x: middle + shift, slope, score: scoreAt(shift) };
     }),
   );
   const choose = (ends: number[]) =>
-    LINES.map((line) => options[line][leans.indexOf(Math.round(fan(ends, line) * 60) / 60 + 0)]);
+    LINES.map((line) => options[line][leans.indexOf(Math.round(fan(ends, line) * 60) / 60)]);
   const plausible = pairs(leans, leans).filter(([first, last]) => Math.abs(first - last) < 0.3);
   const ends = best(plausible, (candidate) => sum(choose(candidate).map((option) => option.score)));
   return { xs: choose(ends).map((option) => option.x), slopes: LINES.map((line) => fan(ends, line)) };

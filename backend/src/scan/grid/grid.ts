@@ -1,6 +1,6 @@
 // One nine's table: its rows, each with the corners of nine hole cells and the total that follows them.
-import { between, pixel, type Point, type Raster } from '../image/raster';
-import { best, mean, median, offsets, pairs, quantile, range } from '../numbers';
+import { between, type Point, type Raster } from '../image/raster';
+import { best, mean, median, quantile, range } from '../numbers';
 import type { Anchor } from './anchors';
 import { traceColumns } from './columns';
 import { heightBetween, traceRules, type Rule, type Span } from './rows';
@@ -31,6 +31,20 @@ function withTotalColumn(sheet: Sheet, rows: Span[]): Span[] {
   return rows.map((row) => ({ top: extended(row.top), bottom: extended(row.bottom) }));
 }
 
+const WELL_RULED = 0.45;
+
+const ruledShare = (sheet: Sheet, { top, bottom }: Span): number =>
+  median(top.map((corner, line) => coverage(sheet.upright, corner, bottom[line])));
+
+/** Without lines between its cells, nothing proves which hole a figure is under. */
+export const isRuled = ({ sheet }: Grid, row: Span): boolean => ruledShare(sheet, row) >= WELL_RULED;
+
+/** Whether the grid's rows run on past another line of hole numbers. */
+export function runsPast({ sheet, rows }: Grid, other: Anchor): boolean {
+  const { x, y } = sheet.fromPhoto(other.places[NINE >> 1]);
+  return rows.some(({ top, bottom }) => x > top[3].x && x < top[6].x && y > top[4].y && y < bottom[4].y);
+}
+
 /** Where tables are stacked, the rows between two lines of hole numbers belong to the upper one. */
 export function fitGrid(photo: Raster, anchor: Anchor, others: readonly Anchor[]): Grid {
   const sheet = sheetAround(photo, anchor);
@@ -54,46 +68,10 @@ export function fitGrid(photo: Raster, anchor: Anchor, others: readonly Anchor[]
     .slice(1)
     .map((bottom, index) => ({ top: rules[index], bottom }))
     .filter(({ top, bottom }) => heightBetween(top, bottom) > Math.max(anchor.figureSize, sheet.pitch * 0.3));
-  // Advertisements and the table that the card lies on have level edges too, but not the column lines.
-  const ruled = spans.map(({ top, bottom }) =>
-    median(top.map((corner, line) => coverage(sheet.upright, corner, bottom[line]))),
-  );
-  const rows = spans.filter((_, row) => ruled[row] > quantile(ruled, 0.7) * 0.3);
+  // Advertisements and whatever the card lies on have level edges too, but not the column lines.
+  const ruled = spans.map((span) => ruledShare(sheet, span));
+  const usual = quantile(ruled, 0.7);
+  const isInTable = (share: number): boolean => usual < WELL_RULED || share > usual * 0.3;
+  const rows = spans.slice(ruled.findIndex(isInTable), ruled.findLastIndex(isInTable) + 1);
   return { anchor, sheet, rows: withTotalColumn(sheet, rows) };
-}
-
-const LABEL_STEPS = 15;
-
-/** The row's heading, found by following its two rules back from the first hole until they or the card end. */
-export function labelSpan({ sheet }: Grid, row: Span): Span {
-  const [top, bottom] = [row.top, row.bottom].map(([first, second]) => [first, between(first, second, 0.5)]);
-  const ahead = ([end, before]: Rule, dy: number): Point => ({
-    x: 2 * end.x - before.x,
-    y: 2 * end.y - before.y + dy,
-  });
-  const paperAt = (from: Point, to: Point): number =>
-    quantile(
-      range(12, 2)
-        .map((step) => between(from, to, step / 15))
-        .map(({ x, y }) => pixel(sheet.picture, x, y)),
-      0.9,
-    );
-  const papers = [paperAt(top[1], bottom[1])];
-  for (let step = 0; step < LABEL_STEPS; step++) {
-    const ruled = ([shared, spread]: [number, number]): number =>
-      coverage(sheet.level, top[0], ahead(top, shared - spread)) +
-      coverage(sheet.level, bottom[0], ahead(bottom, shared + spread)) -
-      0.06 * Math.abs(shared) -
-      0.15 * Math.abs(spread);
-    const move = best(pairs(offsets(sheet.pitch * 0.06), offsets(1)), ruled);
-    const [nextTop, nextBottom] = [ahead(top, move[0] - move[1]), ahead(bottom, move[0] + move[1])];
-    const paper = paperAt(nextTop, nextBottom);
-    const isOffCard = nextTop.x < 0 || Math.abs(paper / median(papers) - 1) > 0.3;
-    if (step > 2 && isOffCard) break;
-    top.unshift(nextTop);
-    bottom.unshift(nextBottom);
-    papers.push(paper);
-    if (step > 2 && ruled(move) < 0.45) break;
-  }
-  return { top: top.slice(0, -1), bottom: bottom.slice(0, -1) };
 }

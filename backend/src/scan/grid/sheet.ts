@@ -18,14 +18,17 @@ export interface Sheet {
 /** In hole widths from the first hole. */
 const REACH = { before: 9, after: 12.5, across: 26 };
 const LINE_RADIUS = 3;
+const LIT_PAPER = 180;
 
 function ruling(picture: Raster, axis: 'x' | 'y'): Raster {
   const { width, height, data } = averaged(picture, axis, 2);
   const side = LINE_RADIUS * (axis === 'x' ? width : 1);
   const strength = blank(width, height);
   for (let index = side; index < data.length - side; index++) {
-    const before = data[index - side] - data[index];
-    const after = data[index + side] - data[index];
+    // A line in shadow has less contrast than the same line in the light.
+    const gain = Math.sqrt(LIT_PAPER / Math.max(45, data[index + side]));
+    const before = (data[index - side] - data[index]) * gain;
+    const after = (data[index + side] - data[index]) * gain;
     const darkLine = (Math.min(before, after) - 1.5) / 4;
     const lightLine = (-Math.max(before, after) - 6) / 10;
     // Rows are often told apart only by their colour.

@@ -10,6 +10,9 @@ import { Text } from '@/components/ui/Text';
 import type { Notice } from '@/lib/scoring/notice';
 import { space, TAP_SIZE } from '@/lib/theme';
 
+/** In characters. Longer words are set smaller, so that three lines take the room of two. */
+const ONE_LINE = 30;
+
 const UndoButton = memo(function UndoButton({ onPress }: { onPress: () => void }): ReactElement {
   return <Button variant="link" title="Undo" onPress={onPress} />;
 });
@@ -23,6 +26,7 @@ interface NoticeLineProps extends Partial<Notice> {
 
 export const NoticeLine = memo(function NoticeLine(props: NoticeLineProps): ReactElement {
   const { roundId, viewerId, text, detail, urgent, hole, moneyOf, cents, onOpenHole, onUndo } = props;
+  const isLong = (text?.length ?? 0) > (detail ? ONE_LINE : 2 * ONE_LINE);
   const spoken = [text, detail].filter(Boolean).join('. ');
   useEffect(() => {
     if (spoken) announce(spoken);
@@ -38,13 +42,13 @@ export const NoticeLine = memo(function NoticeLine(props: NoticeLineProps): Reac
             <Text
               variant="detail"
               tone={urgent ? 'accent' : 'text'}
-              numberOfLines={detail ? 1 : 2}
-              style={styles.text}
+              numberOfLines={2}
+              style={[styles.text, isLong && styles.compact]}
             >
               {text}
             </Text>
             {detail ? (
-              <Text variant="detail" numberOfLines={1}>
+              <Text variant="detail" numberOfLines={1} style={isLong && styles.compact}>
                 {detail}
               </Text>
             ) : null}
@@ -68,4 +72,5 @@ const styles = StyleSheet.create({
   line: { minHeight: TAP_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.row, paddingLeft: 2 },
   words: { flex: 1 },
   text: { fontWeight: '700' },
+  compact: { fontSize: 12, lineHeight: 14 },
 });

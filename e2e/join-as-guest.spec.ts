@@ -1,18 +1,9 @@
 // A round's link, opened with no app and no account.
 import type { Page } from '@playwright/test';
+import { fillSignUp, signInAs } from './support/accounts';
 import { LAN_HOST } from './support/browser';
 import { button, field } from './support/find';
-import {
-  completeSignIn,
-  completeSignUp,
-  expectInLobbyAs,
-  heading,
-  joinAsGuest,
-  linkTo,
-  lobbyOf,
-  openSeat,
-  seat,
-} from './support/joining';
+import { expectInLobbyAs, heading, joinAsGuest, linkTo, lobbyOf, openSeat, seat } from './support/joining';
 import { keyIn } from './support/scorecard';
 import { expect, expectAccessible, screenshots, test } from './support/test';
 
@@ -138,7 +129,7 @@ test('a link opened signed out leads through sign-up into that round', async ({ 
   const page = await phone({ path: linkTo(round) });
   await button(page, 'Sign in to keep your stats').tap();
   await button(page, 'Create an account').tap();
-  await completeSignUp(page, 'Gus');
+  await fillSignUp(page, { name: 'Gus' });
   await expectInLobbyAs(page, 'Gus');
   expect((await api.getRound(ana, round)).players[1]).toMatchObject({ name: 'Gus', kind: 'account' });
 });
@@ -151,7 +142,7 @@ test('a signed-in player added as a guest finds their name first, and is in thei
   const round = await api.createRound(ana, { players: [ana, 'Ben', 'Sam'], games: SKINS, start: false });
   const page = await phone({ path: linkTo(round) });
   await button(page, 'Sign in to keep your stats').tap();
-  await completeSignIn(page, sam.email);
+  await signInAs(page, sam.email);
   await expect(button(page, 'Join as a new player')).toBeVisible();
   await expect(page.getByRole('button', { name: ', Group 1' }).first()).toContainText('Sam');
   await openSeat(page, 'Sam').tap();
@@ -172,7 +163,7 @@ test('a guest who signs up during the round keeps the seat and its scores', asyn
   await button(page, 'Round menu').tap();
   await page.getByRole('button', { name: /^Sign up/ }).tap();
   await expect(field(page, 'Name')).toHaveValue('Ben');
-  await completeSignUp(page);
+  await fillSignUp(page, { name: 'Ben' });
   await expect(page.getByTestId('net-Ben').filter({ visible: true })).toHaveText('+$15');
   await keyIn(page, 4, 3, 4, 4);
 

@@ -1,6 +1,7 @@
 // Joining with a typed code, and the lobby that everyone lands in.
+import { signInAs } from './support/accounts';
 import { button, field } from './support/find';
-import { completeSignIn, expectInLobbyAs, heading, linkTo, lobbyOf, openSeat, seat } from './support/joining';
+import { expectInLobbyAs, heading, linkTo, lobbyOf, openSeat, seat } from './support/joining';
 import { regainSignal, screensFetched } from './support/offline';
 import { expect, expectAccessible, screenshots, test } from './support/test';
 
@@ -31,8 +32,10 @@ test('a second phone enters the code, shows on both, and moves to the scorecard 
   await screenshots(organizer, 'lobby');
   await screenshots(joiner, 'lobby-player');
 
+  await button(joiner, 'Round menu').tap();
   await button(organizer, 'Start').tap();
   for (const page of [organizer, joiner]) await expect(page.getByTestId('hole')).toHaveText('Hole 1');
+  await expect(joiner.getByTestId('join-code')).toHaveCount(0);
   expect((await api.getRound(ana, round)).games[0].playerIds).toHaveLength(3);
 
   await joiner.goto(lobbyOf(round));
@@ -80,7 +83,7 @@ test('an unknown code and a finished round are told apart, and a member sees the
   await expectAccessible(page);
   await screenshots(page, 'link-finished');
   await button(page, 'I played: sign in').tap();
-  await completeSignIn(page, ana.email);
+  await signInAs(page, ana.email);
   await expect(page.getByText('Settle outside the app')).toBeVisible();
 });
 

@@ -1,9 +1,10 @@
 // Being added to a round by the organizer, and personal links.
 import type { InviteReply } from '@carryover/core/protocol/joining';
 import type { Round } from '@carryover/core/round/round';
+import { fillSignUp } from './support/accounts';
 import { type Api, newPhoneNumber, type TestUser } from './support/api';
 import { button, field } from './support/find';
-import { completeSignUp, expectInLobbyAs, heading, linkTo, lobbyOf, openSeat, seat } from './support/joining';
+import { expectInLobbyAs, heading, linkTo, lobbyOf, openSeat, seat } from './support/joining';
 import { expect, expectAccessible, screenshots, test } from './support/test';
 
 async function personalLink(api: Api, organizer: TestUser, round: Round, playerId: string) {
@@ -87,7 +88,7 @@ test('a texted personal link seats its holder with no tap, and offers sign-up wi
 
   await button(sam, 'Sign up to keep your stats').tap();
   await expect(field(sam, 'Name')).toHaveValue('Sam');
-  await completeSignUp(sam, undefined, number);
+  await fillSignUp(sam, { name: 'Sam', phone: number });
   await button(sam, 'Not now').tap();
   await expectInLobbyAs(sam, 'Sam');
   await expect

@@ -1,8 +1,6 @@
 // Steps and sights that the joining tests share.
-import { randomUUID } from 'node:crypto';
 import type { Round } from '@carryover/core/round/round';
 import { expect, type Locator, type Page } from '@playwright/test';
-import { newPhoneNumber, PASSWORD } from './api';
 import { button, field } from './find';
 
 export const lobbyOf = (round: Round): string => `/round/${round.id}/lobby`;
@@ -26,20 +24,4 @@ export const expectInLobbyAs = (page: Page, name: string): Promise<void> =>
 export async function joinAsGuest(page: Page, name: string): Promise<void> {
   await field(page, 'Your name').fill(name);
   await button(page, 'Join as a guest').tap();
-}
-
-/** Leaves the name as it is unless given one. */
-export async function completeSignUp(page: Page, name?: string, phone = newPhoneNumber()): Promise<void> {
-  if (name) await field(page, 'Name').fill(name);
-  await field(page, 'Phone').fill(phone);
-  await field(page, 'Email').fill(`${randomUUID()}@example.com`);
-  await field(page, 'Home club').fill('Old Mill');
-  await field(page, 'Password').fill(PASSWORD);
-  await button(page, 'Create account').tap();
-}
-
-export async function completeSignIn(page: Page, email: string): Promise<void> {
-  await field(page, 'Email').fill(email);
-  await field(page, 'Password').fill(PASSWORD);
-  await button(page, 'Sign in').tap();
 }

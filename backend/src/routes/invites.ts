@@ -11,7 +11,7 @@ import type { Limit } from '../middleware/limiter';
 import type { Services } from '../services';
 
 /** Enough for both channels to each player of two full rounds. */
-export const INVITES_BY_USER: Limit = { name: 'invites', points: 300, seconds: 24 * 60 * 60 };
+const INVITES_BY_USER: Limit = { name: 'invites', points: 300, seconds: 24 * 60 * 60 };
 
 const channel = z.enum(['sms', 'qr']).default('sms');
 const forSeat = z.object({ channel, roundId: localId, playerId: localId });

@@ -15,7 +15,7 @@ import { peekRound } from '@/lib/round/actions';
 import { composeText } from '@/lib/sms/composeText';
 import { QrPlate } from './QrPlate';
 
-export type Invitee = { name: string } & ({ phone: string } | { roundId: string; playerId: string });
+type Invitee = { name: string } & ({ phone: string } | { roundId: string; playerId: string });
 
 type Channel = InviteRequest['channel'];
 

@@ -52,7 +52,7 @@ export function Lobby(): ReactElement {
           tone={isLive ? 'win' : 'accent'}
           title={`${isLive ? 'Live' : 'Gathering'} · ${players.filter(hasJoined).length} of ${players.length} joined`}
         />
-        <Text variant="title" heading={2} center>
+        <Text variant="display" heading={2} center numberOfLines={2} style={styles.course}>
           {round.courseName}
         </Text>
         <Text variant="detail" center>
@@ -61,6 +61,11 @@ export function Lobby(): ReactElement {
       </View>
       <CodeCard />
       <Roster onOpen={setOpenId} />
+      {viewer.isOrganizer && !isLive && !players.every(hasJoined) && (
+        <Text variant="detail" center>
+          No need to wait for everyone. One phone can keep the card, and the rest can join during play.
+        </Text>
+      )}
       {viewer.isOrganizer && (
         <View style={styles.pair}>
           <Button
@@ -95,6 +100,7 @@ export function Lobby(): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: 6 },
+  course: { fontSize: 28 },
   pair: { flexDirection: 'row', gap: space.row },
   half: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import type { PlayerEdit } from '@carryover/core/round/changes';
 import { useState } from 'react';
 import { submit } from '@/lib/round/actions';
 
-export interface RosterEdit {
+interface RosterEdit {
   /** False if it was refused. */
   send(edit: PlayerEdit): boolean;
   refusal: string | null;

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { prepareDecoder } from './prepareDecoder';
 
-export type CameraAccess = 'asking' | 'granted' | 'denied';
+type CameraAccess = 'asking' | 'granted' | 'denied';
 
 export function useQrCamera(): CameraAccess {
   const [access, setAccess] = useState<CameraAccess>('asking');

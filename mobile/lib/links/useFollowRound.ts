@@ -15,7 +15,11 @@ export function useFollowRound(viewed: ViewedRound | null): void {
     if (!focused || !roundId) return;
     const last = followed.current;
     followed.current = { roundId, status };
-    if (last.roundId === roundId && last.status !== status) router.dismissTo(roundPath(roundId, status));
+    if (last.roundId !== roundId || last.status === status) return;
+    if (last.status !== 'setup') return router.dismissTo(roundPath(roundId, status));
+    // The scorecard takes the lobby's place. Left underneath, the lobby would be drawn again on every tap.
+    router.dismissTo(roundPath(roundId, 'setup'));
+    router.replace(roundPath(roundId, status));
   }, [focused, roundId, status]);
 
   useEffect(() => {

@@ -9,7 +9,7 @@ import { errorCode } from './db/database';
 import { openDatabase } from './db/open';
 import { OperatorError } from './errors';
 import { createLog } from './log';
-import { serveSockets } from './realtime/sockets';
+import { serveSockets, WebSocketAwareRequest } from './realtime/sockets';
 import { createServices, type ServiceParts, type Services } from './services';
 import { startUpkeep } from './upkeep';
 
@@ -54,7 +54,7 @@ export async function startServer(
   await startUpkeep(services);
 
   // Idle connections outlast a proxy's usual 60 s, so that the proxy is the one to close them.
-  const server = createServer({ keepAliveTimeout: 65_000 });
+  const server = createServer({ keepAliveTimeout: 65_000, IncomingMessage: WebSocketAwareRequest });
   const port = await listen(server, config.port, config.host);
   // With PORT=0 the port, and so the default public address, is known only now.
   config.publicUrl = readConfig({ ...environment, PORT: String(port) }).publicUrl;

@@ -9,7 +9,8 @@ import { Relay } from './realtime/relay';
 import { movedRoundIds } from './rounds/storage';
 import type { Services } from './services';
 
-const SWEEP_EVERY_MS = 3000;
+/** An embedded database has no other server to miss news from, and its queries hold up this thread. */
+const SWEEP_EVERY_MS = { shared: 3000, embedded: 30_000 };
 const TIDY_EVERY_MS = 60_000;
 
 /** Repeats a task until shutdown, never two runs at once. Returns the way to run it now. */
@@ -63,7 +64,8 @@ export async function startUpkeep(services: Services): Promise<void> {
     await db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
     if (!config.databaseUrl) await tidyEmbedded(db);
   });
-  const sweepNow = repeat(services, SWEEP_EVERY_MS, 'Checking open sockets', () => sweep(services));
+  const sweepEveryMs = SWEEP_EVERY_MS[config.databaseUrl ? 'shared' : 'embedded'];
+  const sweepNow = repeat(services, sweepEveryMs, 'Checking open sockets', () => sweep(services));
   if (!config.databaseUrl) return;
 
   const relay = new Relay(config.databaseUrl, bus, log, sweepNow);

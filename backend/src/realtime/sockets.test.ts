@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { request } from 'node:http';
 import { CLOSE_CODES, HEARTBEAT_MS, SOCKET_PROTOCOL } from '@carryover/core/protocol/socket';
 import { applyEvent } from '@carryover/core/round/events';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
@@ -61,6 +62,16 @@ test('a browser gives its token as a subprotocol, which is not echoed; the query
   await once(socket, 'open');
   expect(socket.protocol).toBe(SOCKET_PROTOCOL);
   await expect(connect(server.as(), `${id}&token=${ana.token}`)).rejects.toMatchObject({ status: 401 });
+});
+
+test('a request that offers to upgrade to HTTP/2 is served as usual', async () => {
+  const headers = { connection: 'Upgrade', upgrade: 'h2c', 'content-type': 'application/json' };
+  const signIn = request(`${server.url}/auth/login`, { method: 'POST', headers });
+  const [response] = await once(
+    signIn.end(JSON.stringify({ email: ana.email, password: ana.password })),
+    'response',
+  );
+  expect(response.resume().statusCode).toBe(200);
 });
 
 test('connecting marks the seat as joined and the phone as present, until it goes', async () => {

@@ -1,5 +1,5 @@
 // Carries conversations over WebSockets at /ws, and drops those that are dead or do not read.
-import { type IncomingMessage, type Server, STATUS_CODES } from 'node:http';
+import { IncomingMessage, type Server, STATUS_CODES } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { PROBLEMS } from '@carryover/core/protocol/problem';
 import { BEARER_PROTOCOL_PREFIX, HEARTBEAT_MS, SOCKET_PROTOCOL } from '@carryover/core/protocol/socket';
@@ -18,6 +18,22 @@ const MAX_UNSENT_BYTES = 2 * 1024 * 1024;
 const MAX_UNANSWERED = 16;
 const GOING_AWAY = 1001;
 const CLOSE_GRACE_MS = 1000;
+
+/**
+ * Node hands the socket listener every request with an Upgrade header. Some HTTP clients offer HTTP/2 that way
+ * on ordinary requests, which must still reach the routes.
+ */
+export class WebSocketAwareRequest extends IncomingMessage {
+  declare private offersUpgrade: boolean;
+
+  get upgrade(): boolean {
+    return this.offersUpgrade && this.headers.upgrade?.toLowerCase() === 'websocket';
+  }
+
+  set upgrade(offered: boolean) {
+    this.offersUpgrade = offered;
+  }
+}
 
 function tokenOf(request: IncomingMessage): string | undefined {
   const offered = request.headers['sec-websocket-protocol']?.split(/ *, */) ?? [];

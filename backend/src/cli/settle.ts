@@ -24,7 +24,7 @@ for (const file of files) {
   } catch (error) {
     const cause =
       error instanceof SyntaxError ? `not valid UTF-8 JSON (${error.message})` : (error as Error).message;
-    console.error(`${file}: ${cause}`);
+    console.error(`${file}: ${cause.replace(/\s+/g, ' ')}`);
     process.exitCode = 1;
   }
 }

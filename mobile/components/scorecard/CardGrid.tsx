@@ -37,9 +37,11 @@ const Cell = memo(function Cell(props: CellProps): ReactElement {
       <ScoreMark size="cell" testID={`cell-${playerId}-${hole}`} strokes={strokes} par={par} />
       {dots > 0 && (
         <View style={styles.corner}>
-          <Text tone="accent" maxFontSizeMultiplier={1} style={styles.dots}>
-            {Array(dots).fill('●').join('\n')}
-          </Text>
+          <View style={styles.dots}>
+            {Array.from({ length: dots }, (_, dot) => (
+              <View key={dot} style={styles.dot} />
+            ))}
+          </View>
           <Text variant="detail" maxFontSizeMultiplier={1.2} style={styles.net}>
             {net}
           </Text>
@@ -234,6 +236,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'flex-end',
     justifyContent: 'space-between',
   },
-  dots: { width: 8, fontSize: 11, lineHeight: 8 },
+  dots: { gap: 2, padding: 1 },
+  dot: { width: 5, height: 5, borderRadius: 3, backgroundColor: colors.accent },
   net: { fontSize: 11, lineHeight: 13 },
 }));

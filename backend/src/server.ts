@@ -2,7 +2,7 @@
 import { backup, restore } from './cli/backup';
 import { releaseNumberCommand } from './cli/releaseNumber';
 import { serve } from './cli/serve';
-import { isOutage } from './db/database';
+import { errorCode, isOutage } from './db/database';
 import { OperatorError, rootCause } from './errors';
 
 interface Command {
@@ -35,6 +35,7 @@ try {
 } catch (error) {
   if (error instanceof OperatorError) console.error(error.message);
   else if (isOutage(error)) console.error(`Cannot reach the database at DATABASE_URL. ${rootCause(error)}`);
-  else console.error(rootCause(error));
+  // A code means that the system or PostgreSQL refused, as over a missing folder or a wrong password.
+  else console.error(errorCode(error) ? String(rootCause(error)) : rootCause(error));
   process.exit(1);
 }

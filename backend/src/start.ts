@@ -15,7 +15,7 @@ import { startUpkeep } from './upkeep';
 
 const DRAIN_MS = 10_000;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   app: Express;
   services: Services;

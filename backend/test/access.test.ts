@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { messageSchema } from '../src/realtime/conversation';
 import { refusal } from '../src/rounds/refusal';
 import { CHANGES, ROUTES, SOCKET_MESSAGES } from './accessTable';
-import type { Client } from './client';
+import type { Client, Reply } from './client';
 import { startFullServer } from './fullServer';
 import { CALLERS, pathIn, type Scene, setScene } from './scene';
 import { connect } from './socket';
@@ -41,7 +41,10 @@ async function overSocket(client: Client, roundId: string | undefined, message: 
 }
 
 /** Those who must be turned away go first, while there is still something to take. */
-async function expectAnswers(answers: unknown[], call: (client: Client, scene: Scene) => Promise<any>) {
+async function expectAnswers(
+  answers: unknown[],
+  call: (client: Client, scene: Scene) => Promise<Pick<Reply, 'status' | 'body'>>,
+) {
   const scene = await setScene(server);
   const expected = Object.fromEntries(CALLERS.map((caller, index) => [caller, answers[index]]));
   const got = {};

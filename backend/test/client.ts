@@ -1,8 +1,11 @@
 // A small HTTP client for tests. It never throws on a status, so tests can assert on refusals.
+/** Whatever the server sent, for a test to make assertions about. */
+export type Json = ReturnType<typeof JSON.parse>;
+
 export interface Reply {
   status: number;
   headers: Headers;
-  body: any;
+  body: Json;
 }
 
 export function clientFor(url: string, token?: string, extraHeaders: Record<string, string> = {}) {

@@ -9,7 +9,7 @@ import { freePort } from './ports';
 
 const root = join(import.meta.dirname, '../..');
 
-export const FROM_SOURCE = ['--import', 'tsx', 'backend/src/server.ts'];
+const FROM_SOURCE = ['--import', 'tsx', 'backend/src/server.ts'];
 export const FROM_BUILD = ['dist/server/server.js'];
 
 type Settings = Record<string, string | undefined>;

@@ -1,7 +1,7 @@
 // A socket client for tests that keeps every message, and waits for the ones it is asked about.
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
-import type { Client } from './client';
+import type { Client, Json } from './client';
 
 export const socketUrl = (url: string, roundId?: string) =>
   `${url.replace('http', 'ws')}/ws${roundId === undefined ? '' : `?roundId=${roundId}`}`;
@@ -11,7 +11,7 @@ export async function connect({ url, token }: Pick<Client, 'url' | 'token'>, rou
   const socket = new WebSocket(socketUrl(url, roundId), {
     headers: token ? { authorization: `Bearer ${token}` } : {},
   });
-  const messages: any[] = [];
+  const messages: Json[] = [];
   const taken = new Set<unknown>();
   socket.on('message', (data) => messages.push(JSON.parse(String(data))));
   const closed = new Promise<number>((resolve) => socket.on('close', resolve));

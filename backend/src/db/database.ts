@@ -17,7 +17,7 @@ interface Rows extends PgQueryResultHKT {
 export type Db = PgDatabase<Rows>;
 
 /** Plain SQL that must be quick. PostgreSQL plans a named statement once for each connection. */
-export interface Statement {
+interface Statement {
   name?: string;
   text: string;
   values?: unknown[];

@@ -12,7 +12,7 @@ vi.mock('node:fs', async (original) => {
 const folder = mkdtempSync(join(tmpdir(), 'carryover-'));
 const database = await openEmbedded(folder);
 afterAll(() => database.close().then(() => rmSync(folder, { recursive: true })));
-const run = async (text: string) => (await database.query<any>({ text })).rows;
+const run = async (text: string) => (await database.query<Record<string, number>>({ text })).rows;
 
 test('each commit is flushed to the disk before it returns', async () => {
   await run('create table commits (n int)');

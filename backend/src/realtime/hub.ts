@@ -15,7 +15,7 @@ export interface Peer {
   close(code: number): void;
 }
 
-export interface Listener {
+interface Listener {
   peer: Peer;
   session: Session;
   roundId: string | null;

@@ -7,7 +7,7 @@ import type { Author, Change, Edit } from '@carryover/core/round/changes';
 import { eventFor, type RoundEvent } from '@carryover/core/round/events';
 import type { Round } from '@carryover/core/round/round';
 
-export interface ChangeRecord extends ChangeResult {
+interface ChangeRecord extends ChangeResult {
   event?: RoundEvent;
 }
 

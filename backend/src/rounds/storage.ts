@@ -8,7 +8,7 @@ import type { Db } from '../db/database';
 import { roundChanges, rounds, roundUsers } from '../db/schema/rounds';
 import type { Draft } from './draft';
 
-export interface Loaded {
+interface Loaded {
   round: Round | null;
   /** The events since the caller's copy, as far as they are still kept. */
   missed: RoundEvent[];

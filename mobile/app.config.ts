@@ -1,9 +1,17 @@
 // What Expo builds the phone and web apps from. docs/phone-app.md describes the settings.
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const APP_ID = process.env.APP_ID || 'app.carryover.golf';
 const PAGE_COLOR = '#000000';
 const CAMERA_REASON = 'Carryover uses the camera to scan a round’s QR code and to read a paper scorecard.';
+// Expo's template and plugins add these. Storage stays: Android 9 and older need it to take a photo.
+const UNUSED_PERMISSIONS = [
+  'RECORD_AUDIO',
+  'WRITE_CONTACTS',
+  'SYSTEM_ALERT_WINDOW',
+  'RECEIVE_BOOT_COMPLETED',
+];
 
 // The systems hand a web link to an app only over HTTPS.
 const server = process.env.EXPO_PUBLIC_SERVER_URL ? new URL(process.env.EXPO_PUBLIC_SERVER_URL) : null;
@@ -20,7 +28,7 @@ const config: ExpoConfig = {
   backgroundColor: PAGE_COLOR,
   ios: {
     bundleIdentifier: APP_ID,
-    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    ...(linkHosts.length > 0 && { associatedDomains: linkHosts.map((host) => `applinks:${host}`) }),
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -30,7 +38,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: PAGE_COLOR,
     },
-    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.WRITE_CONTACTS'],
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
     intentFilters: linkHosts.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
@@ -67,4 +75,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Alerts are local, so the push entitlement that expo-notifications adds would only get in the way of signing.
+export default withEntitlementsPlist(config, (entitlements) => {
+  delete entitlements.modResults['aps-environment'];
+  return entitlements;
+});

@@ -19,6 +19,8 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
 }));
 
@@ -85,4 +87,12 @@ test('with permission, news that is not in view is a notification, and a tap ope
   expect(request.content).toMatchObject({ title: 'Old Mill', body: 'The round is over. See who pays whom.' });
   system.addNotificationResponseReceivedListener.mock.calls[0][0]({ notification: { request } });
   expect(router.navigate).toHaveBeenCalledWith('/round/r');
+});
+
+test('a tap that launched the app opens its screen, and is then forgotten', () => {
+  const request = { content: { data: { path: '/round/r' } } };
+  system.getLastNotificationResponse.mockReturnValueOnce({ notification: { request } });
+  render(app());
+  expect(router.navigate.mock.calls).toEqual([['/round/r']]);
+  expect(system.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
 });

@@ -12,11 +12,13 @@ interface AuthScreenProps {
   /** Shown in place of the title, under the app's mark. */
   masthead?: ReactNode;
   lead?: string;
+  /** Between the heading and the form. */
+  above?: ReactNode;
   links?: ReactNode;
   children: ReactNode;
 }
 
-export function AuthScreen({ title, masthead, lead, links, children }: AuthScreenProps): ReactElement {
+export function AuthScreen({ title, masthead, lead, above, links, children }: AuthScreenProps): ReactElement {
   return (
     <Screen title={title} header="none" contentStyle={styles.page}>
       <View style={styles.top}>
@@ -32,6 +34,7 @@ export function AuthScreen({ title, masthead, lead, links, children }: AuthScree
         ) : null}
         <Rule />
       </View>
+      {above}
       <Card>{children}</Card>
       <View>{links}</View>
     </Screen>

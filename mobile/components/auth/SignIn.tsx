@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { accountsApi } from '@/lib/api/accounts';
 import { signIn } from '@/lib/session/actions';
 import { AuthScreen } from './AuthScreen';
+import { GuestRounds } from './GuestRounds';
 import { EMAIL_INPUT } from './inputs';
 import { nextPath } from './nextPath';
 import { SubmitButton } from './SubmitButton';
@@ -35,6 +36,7 @@ export function SignIn(): ReactElement {
         </>
       }
       lead="The scorecard that works out the bets"
+      above={next === '/' && <GuestRounds />}
       links={
         <>
           <Button

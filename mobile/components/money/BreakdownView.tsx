@@ -76,7 +76,6 @@ export function BreakdownView(props: BreakdownViewProps): ReactElement {
       )}
       {games.map((game, gameIndex) => (
         <View key={game.gameId} testID="game">
-          {' '}
           <Section
             label={game.heading}
             right={game.bets.length > 1 && games.length > 1 && <Amount cents={game.cents} size="row" />}

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { Empty, Loading, Retry } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { ToastHost } from '@/components/ui/ToastHost';
 import { refreshRound } from '@/lib/round/actions';
 import { useRound } from '@/lib/round/useRound';
 import { COLUMN_WIDTH, radius, space, themedStyles } from '@/lib/theme';
@@ -101,6 +102,7 @@ export function MoneySheet({ subject: first, onClose }: MoneySheetProps): ReactE
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
+      <ToastHost />
     </Modal>
   );
 }

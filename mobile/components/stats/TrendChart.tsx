@@ -24,6 +24,7 @@ export function TrendChart({ points }: { points: TrendPoint[] }): ReactElement {
   const plotWidth = width - AXIS_WIDTH;
   return (
     <View
+      accessible
       role="img"
       aria-label={`Gross to par, oldest first: ${scores.map(formatToPar).join(', ')}`}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}

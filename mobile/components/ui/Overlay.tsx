@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { themedStyles } from '@/lib/theme';
 import { useReducedMotion } from '@/lib/theme/motion';
+import { ToastHost } from './ToastHost';
 
 interface OverlayProps {
   label: string;
@@ -31,6 +32,7 @@ export function Overlay({ label, place, onClose, children }: OverlayProps): Reac
       <KeyboardAvoidingView behavior="padding" style={[styles.layer, { justifyContent: place }]}>
         {children}
       </KeyboardAvoidingView>
+      <ToastHost />
     </Modal>
   );
 }

@@ -7,7 +7,12 @@ import { type TapProps, tapStyles } from './tapProps';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export function Tap({ label, style, onPress, onPressIn, onPressOut, ...rest }: TapProps): ReactElement {
+// Once the native driver has moved a view's opacity, React can no longer set it. So a new view takes over.
+export const Tap = (props: TapProps): ReactElement => (
+  <SinkingTap key={props.disabled ? 'disabled' : 'enabled'} {...props} />
+);
+
+function SinkingTap({ label, style, onPress, onPressIn, onPressOut, ...rest }: TapProps): ReactElement {
   const [{ depth, motion }] = useState(() => {
     const value = new Animated.Value(0);
     const toward = (rested: number, pressed: number): Animated.AnimatedInterpolation<number> =>

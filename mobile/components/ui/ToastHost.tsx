@@ -1,9 +1,9 @@
 // Shows toasts at the top of the screen, far from the keypad. Taps pass through all but their action.
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useId } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSignal } from '@/lib/signal';
-import { radius, space, TAP_SIZE, themedStyles } from '@/lib/theme';
+import { createSignal, useSignal } from '@/lib/signal';
+import { COLUMN_WIDTH, radius, space, TAP_SIZE, themedStyles } from '@/lib/theme';
 import { dismissToast, type Toast, toasts } from '@/lib/toast';
 import { announce } from './announce';
 import { Button } from './Button';
@@ -11,14 +11,22 @@ import { Text } from './Text';
 
 const SHOWN_MS = { plain: 4500, withAction: 8000 };
 
+/** A modal covers the whole app, so each has a host of its own, and only the topmost host shows anything. */
+const hosts = createSignal<string[]>([]);
+
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const id = useId();
+  useEffect(() => {
+    hosts.set([...hosts.get(), id]);
+    return () => hosts.set(hosts.get().filter((other) => other !== id));
+  }, [id]);
+  const isTopmost = useSignal(hosts).at(-1) === id;
+  const raised = useSignal(toasts);
   return (
     <View role="status" style={[styles.host, { top: top + 2 }]}>
-      {useSignal(toasts).map((shown) => (
-        <ToastCard key={shown.id} {...shown} />
-      ))}
+      {isTopmost && raised.map((shown) => <ToastCard key={shown.id} {...shown} />)}
     </View>
   );
 }
@@ -50,7 +58,15 @@ function ToastCard({ id, message, tone, action }: Toast): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  host: { position: 'absolute', left: space.row, right: space.row, gap: space.xs, pointerEvents: 'box-none' },
+  host: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    paddingHorizontal: space.row,
+    gap: space.xs,
+    pointerEvents: 'box-none',
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,12 +1,13 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Alert } from 'react-native';
+import { Alert, Modal } from 'react-native';
 import { setTheme } from '@/lib/theme';
 import { PALETTES } from '@/lib/theme/tokens';
 import { toast } from '@/lib/toast';
 import { Button } from './Button';
 import { confirm } from './confirm';
 import { Field } from './Field';
+import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -46,6 +47,29 @@ test('a toast raised outside React is shown once, and goes when its action is ta
   fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Skins removed')).toBeNull();
+});
+
+test('a toast is shown over an open sheet, and outlasts it', () => {
+  const page = (isOpen) => (
+    <>
+      <ToastHost />
+      <Sheet title="Bets" visible={isOpen} onClose={() => {}} />
+    </>
+  );
+  render(page(true));
+  act(() => toast('Hole 7 changed'));
+  expect(screen.getAllByText('Hole 7 changed')).toHaveLength(1);
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Hole 7 changed')).toBeOnTheScreen();
+  screen.rerender(page(false));
+  expect(screen.getByText('Hole 7 changed')).toBeOnTheScreen();
+});
+
+test('a button that becomes disabled is dimmed on a view that no press has animated', () => {
+  render(<Button title="Clear" onPress={() => {}} />);
+  const pressed = screen.getByRole('button');
+  screen.rerender(<Button title="Clear" onPress={() => {}} disabled />);
+  expect(screen.getByRole('button')).toHaveStyle({ opacity: 0.4 });
+  expect(pressed).not.toBeOnTheScreen();
 });
 
 test.each([

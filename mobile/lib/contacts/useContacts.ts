@@ -43,7 +43,9 @@ async function readEntries(): Promise<Entry[]> {
       entries.set(parsed.value, { name: name.trim().slice(0, LIMITS.nameLength), phone: parsed.value });
     }
   }
-  return [...entries.values()].sort((a, b) => a.name.localeCompare(b.name));
+  // On Hermes `localeCompare` makes a new collator for every pair.
+  const collator = new Intl.Collator();
+  return [...entries.values()].sort((a, b) => collator.compare(a.name, b.name));
 }
 
 async function peopleByPhone(entries: Entry[]): Promise<Record<string, Person>> {
@@ -66,6 +68,8 @@ export function useContacts(): Contacts {
   const book = useQuery({
     queryKey: ['contacts', 'book'],
     queryFn: access === 'granted' ? readEntries : skipToken,
+    // Friends stays mounted under the Scorecard, and a whole address book is slow to read at every unlock.
+    refetchOnWindowFocus: false,
   });
   const entries = book.data;
   const people = useQuery({

@@ -38,9 +38,14 @@ export const notifier: Notifier = {
   },
 
   onTap(listener) {
-    const subscription = Notifications.addNotificationResponseReceivedListener(({ notification }) =>
-      listener(String(notification.request.content.data?.path ?? '/')),
-    );
+    const follow = ({ notification }: Notifications.NotificationResponse): void => {
+      Notifications.clearLastNotificationResponse();
+      listener(String(notification.request.content.data?.path ?? '/'));
+    };
+    const subscription = Notifications.addNotificationResponseReceivedListener(follow);
+    // The tap that launched the app came before anything was listening.
+    const launch = Notifications.getLastNotificationResponse();
+    if (launch) follow(launch);
     return () => subscription.remove();
   },
 };

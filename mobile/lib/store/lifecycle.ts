@@ -1,4 +1,5 @@
 // Passes the device's news to the client, and the client's to the screens and the query cache.
+import { focusManager } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { isRefusal } from '../api/errors';
@@ -14,6 +15,8 @@ export function followDevice(): Cancel[] {
   const network = addNetworkStateListener(({ isConnected }) => client.networkChanged(isConnected !== false));
   const foreground = AppState.addEventListener('change', (state) => {
     if (state === 'active') client.wake();
+    // Notices sent meanwhile were missed, and by itself the query cache watches only a browser's tab.
+    focusManager.setFocused(state !== 'background');
   });
   return [() => network.remove(), () => foreground.remove(), onOtherTabWrite(client.otherTabWrote)];
 }

@@ -5,5 +5,15 @@ type NativeWebSocket = new (
   options: { headers: Record<string, string> },
 ) => WebSocket;
 
-export const authorizedSocket = (url: string, token: string): WebSocket =>
-  new (WebSocket as NativeWebSocket)(url, undefined, { headers: { Authorization: `Bearer ${token}` } });
+export function authorizedSocket(url: string, token: string): WebSocket {
+  const socket = new (WebSocket as NativeWebSocket)(url, undefined, {
+    headers: { Authorization: `Bearer ${token}` },
+  });
+  const close = socket.close.bind(socket);
+  // Android ignores a close during the handshake, and the socket would then stay open with nobody listening.
+  socket.close = () => {
+    socket.onopen = () => close();
+    close();
+  };
+  return socket;
+}

@@ -1,8 +1,9 @@
 import { readdirSync } from 'node:fs';
-import { SCAN_LIMITS } from '@carryover/core/protocol/scans';
+import { SCAN_LIMITS, type ScannedScore } from '@carryover/core/protocol/scans';
+import type { Round } from '@carryover/core/round/round';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import type { Client, Golfer } from '../../test/client';
+import type { Client, Golfer, Reply } from '../../test/client';
 import { change, joinAsGuest, liveRound, readRound, score, submit } from '../../test/rounds';
 import { startTestServer, type TestServer } from '../../test/server';
 import { scanJobs } from '../db/schema/scans';
@@ -12,7 +13,7 @@ import { SCANS_BY_ACTOR } from './scans';
 
 let server: TestServer;
 let ana: Golfer;
-let round: any;
+let round: Round;
 let card: Buffer;
 
 const flat = (width: number, height: number) =>
@@ -26,7 +27,7 @@ function scan(client: Client, photo: Uint8Array | null, fields: Record<string, s
   return client.post('/scans', form);
 }
 
-const refusalOf = ({ status, body }: { status: number; body: any }) => [status, body.error?.key];
+const refusalOf = ({ status, body }: Reply) => [status, body.error?.key];
 
 beforeAll(async () => {
   server = await startTestServer();
@@ -53,7 +54,9 @@ test(
 
     const { body } = await reading;
     expect(body.status).toBe('read');
-    expect(body.result.map(({ playerName, hole, strokes }: any) => [playerName, hole, strokes])).toEqual(
+    expect(
+      body.result.map(({ playerName, hole, strokes }: ScannedScore) => [playerName, hole, strokes]),
+    ).toEqual(
       SAMPLE_ROUND.rows.flatMap(({ name, strokes }) => strokes.map((made, slot) => [name, slot + 1, made])),
     );
     expect((await resent).body).toEqual(body);

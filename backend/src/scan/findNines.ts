@@ -15,6 +15,8 @@ export interface PlacedNine extends Nine {
   firstHole: 1 | 10;
   /** False where the card's own numbers do not say that these are those holes. */
   numbered: boolean;
+  /** The nine printed before it along the same rows, where the names usually are. */
+  follows: Grid | undefined;
 }
 
 const MAX_NINES = 4;
@@ -28,6 +30,17 @@ export function bearing({ sheet, anchor }: Grid, other: Anchor): { along: number
   return { along: (to.x - from.x) / sheet.pitch, across: (to.y - from.y) / sheet.pitch };
 }
 
+/** Whether the second grid's hole numbers carry straight on from the first's. */
+export function isInLine(first: Grid, second: Grid): boolean {
+  const { along, across } = bearing(first, second.anchor);
+  return (
+    first.anchor.firstHole !== null &&
+    second.anchor.firstHole !== null &&
+    along > NINE - 1 &&
+    Math.abs(across) < along * 0.25
+  );
+}
+
 function readingOrder(a: Nine, b: Nine): number {
   const { along, across } = bearing(b.grid, a.grid.anchor);
   return Math.abs(across) > Math.abs(along) / 2 && Math.abs(across) > NINE / 2 ? across : along;
@@ -36,9 +49,13 @@ function readingOrder(a: Nine, b: Nine): number {
 /** Some cards number every nine from 1, and a nine-hole round may have been set up as the other nine. */
 function place(nines: Nine[], wanted: (1 | 10)[]): PlacedNine[] {
   const fullest = nines.filter((nine) => scoresOn(nine) > 0).sort((a, b) => scoresOn(b) - scoresOn(a));
+  const placed = (nine: Nine, firstHole: 1 | 10, numbered: boolean): PlacedNine => {
+    const follows = nines.find(({ grid }) => isInLine(grid, nine.grid))?.grid;
+    return { ...nine, firstHole, numbered, follows };
+  };
   const matches = wanted.map((firstHole) => fullest.find((nine) => nine.firstHole === firstHole));
   if (matches.every((nine) => nine !== undefined))
-    return matches.map((nine, index) => ({ ...nine, firstHole: wanted[index], numbered: true }));
+    return matches.map((nine, index) => placed(nine, wanted[index], true));
   const chosen = fullest.slice(0, wanted.length).sort(readingOrder);
   // Nines side by side are played left to right. One above another may be the same nine twice.
   const isSideBySide =
@@ -48,11 +65,11 @@ function place(nines: Nine[], wanted: (1 | 10)[]): PlacedNine[] {
       chosen.length === 1 && nine.firstHole !== null && wanted.includes(nine.firstHole)
         ? nine.firstHole
         : wanted[index];
-    return {
-      ...nine,
+    return placed(
+      nine,
       firstHole,
-      numbered: nine.firstHole === firstHole || (isSideBySide && chosen[0].firstHole !== 10),
-    };
+      nine.firstHole === firstHole || (isSideBySide && chosen[0].firstHole !== 10),
+    );
   });
 }
 

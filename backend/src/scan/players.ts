@@ -1,12 +1,12 @@
 // Sorts the lines of each nine into pars and players, and joins each player's front nine to their back.
 import { LIMITS } from '@carryover/core/round/limits';
-import { readLabel } from './cells/label';
-import { bearing, type PlacedNine } from './findNines';
+import { type Attempt, readLabel } from './cells/label';
+import { bearing, isInLine, type PlacedNine } from './findNines';
 import { heightBetween } from './grid/rows';
 import { NINE } from './grid/runs';
 import { assignOwners, nameEvidence, type Owner } from './names';
 import { couldBePars, isPrintedPar, placeOf, writtenCount, type Line } from './nine';
-import type { Recognizer } from './text/recognizer';
+import type { Frame, Recognizer } from './text/recognizer';
 
 export interface Half {
   nine: PlacedNine;
@@ -28,10 +28,25 @@ const SPARSEST_EXTRA = 0.6;
 /** And where every player's row has been found. */
 const SPARSEST_SPARE = 0.85;
 
+/** Where only the back nine is filled in, its names are still at the far end of the card. */
+async function labelOf(
+  { grid, follows }: PlacedNine,
+  { span }: Line,
+  attempt: Attempt,
+  recognize: Recognizer,
+): Promise<Frame[][]> {
+  const own = await readLabel(grid, span, attempt, recognize);
+  const { offset, height } = placeOf(grid, span, 'first');
+  const row = follows?.rows.find(
+    (other) => Math.abs(placeOf(follows, other, 'last').offset - offset) < height * 0.35,
+  );
+  return follows && row ? [...own, ...(await readLabel(follows, row, attempt, recognize))] : own;
+}
+
 async function playersOn(nine: PlacedNine, names: string[], recognize: Recognizer): Promise<PlayerLine[]> {
   const found: { line: Line; evidence: number[] }[] = [];
   for (const line of nine.lines) {
-    const label = await readLabel(nine.grid, line.span, recognize);
+    const label = await labelOf(nine, line, 'first', recognize);
     const evidence = names.map((name) => nameEvidence(label, name));
     const saysPar = nameEvidence(label, 'Par');
     const isNamed = Math.max(...evidence) > Math.max(NAMED, saysPar);
@@ -45,10 +60,17 @@ async function playersOn(nine: PlacedNine, names: string[], recognize: Recognize
     .sort((a, b) => Math.max(...b.evidence) - Math.max(...a.evidence))
     .slice(0, MAX_ROWS);
   const rows = found.filter((row) => likeliest.includes(row));
-  const owners = assignOwners(
-    rows.map((row) => row.evidence),
-    names.length,
-  );
+  const assign = (): Owner[] =>
+    assignOwners(
+      rows.map((row) => row.evidence),
+      names.length,
+    );
+  const atFirst = assign();
+  for (const row of rows.filter((_, index) => !atFirst[index].named)) {
+    const label = await labelOf(nine, row.line, 'second', recognize);
+    row.evidence = names.map((name, player) => Math.max(row.evidence[player], nameEvidence(label, name)));
+  }
+  const owners = assign();
   const everyoneIsNamed = owners.filter((owner) => owner.named).length === names.length;
   return rows.flatMap(({ line, evidence }, row) => {
     const { player, named } = owners[row];
@@ -64,10 +86,9 @@ function driftBetween(front: PlacedNine, back: PlacedNine): ((from: Line, to: Li
   const offsetOf = (nine: PlacedNine, line: Line): number =>
     placeOf(nine.grid, line.span, nine === front ? 'last' : 'first').offset;
   const [frontPar, backPar] = [front, back].map((nine) => nine.lines.find(isPrintedPar));
-  const { along, across } = bearing(front.grid, back.grid.anchor);
-  const bothNumbered =
-    [front, back].every(({ grid }) => grid.anchor.firstHole !== null) && Math.abs(across) < along * 0.25;
-  const shift = bothNumbered ? 0 : frontPar && backPar && offsetOf(back, backPar) - offsetOf(front, frontPar);
+  const shift = isInLine(front.grid, back.grid)
+    ? 0
+    : frontPar && backPar && offsetOf(back, backPar) - offsetOf(front, frontPar);
   if (shift === undefined) return null;
   return (from, to) =>
     Math.abs(offsetOf(back, to) - offsetOf(front, from) - shift) /
@@ -75,7 +96,12 @@ function driftBetween(front: PlacedNine, back: PlacedNine): ((from: Line, to: Li
 }
 
 /** A back nine printed beside the front has no names of its own: each player's line simply goes on. */
-function carryOn(players: PlayerLine[], front: PlacedNine, back: PlacedNine): PlayerLine[] {
+function carryOn(
+  players: PlayerLine[],
+  front: PlacedNine,
+  back: PlacedNine,
+  playerCount: number,
+): PlayerLine[] {
   const unprinted = back.lines.filter((line) => !isPrintedPar(line));
   const fullest = Math.max(...unprinted.map(writtenCount));
   const handwritten = unprinted.filter((line) => writtenCount(line) > fullest * SPARSEST);
@@ -92,7 +118,9 @@ function carryOn(players: PlayerLine[], front: PlacedNine, back: PlacedNine): Pl
     const joined = inOrder ? drift !== null : apart(next) < 0.3;
     return { ...player, halves: [...player.halves, { nine: back, line: next, joined }] };
   });
-  const unowned = handwritten.filter((line) => free.has(line) && writtenCount(line) > 2);
+  const isComplete =
+    carried.filter(({ player, halves }) => player !== null && halves.length === 2).length === playerCount;
+  const unowned = isComplete ? [] : handwritten.filter((line) => free.has(line) && writtenCount(line) > 2);
   return [
     ...carried,
     ...unowned.map((line) => ({ player: null, named: false, halves: [{ nine: back, line, joined: true }] })),
@@ -119,6 +147,7 @@ export async function findPlayers(
   if (first === undefined) return [];
   const players = await playersOn(first, names, recognize);
   if (second === undefined) return players;
-  if (bearing(first.grid, second.grid.anchor).along > NINE - 1) return carryOn(players, first, second);
+  if (bearing(first.grid, second.grid.anchor).along > NINE - 1)
+    return carryOn(players, first, second, names.length);
   return mergeByPlayer(players, await playersOn(second, names, recognize));
 }

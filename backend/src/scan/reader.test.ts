@@ -67,6 +67,7 @@ describe('reading a drawn card', { timeout: 180_000 }, () => {
     ],
     ['of the back nine alone', { ...nineOf(pair, 10), totals: 'none', seed: 6 }],
     ['with holes running downward', { ...pair, downward: true, seed: 7 }],
+    ['with its hole numbers printed twice', { ...SAMPLE_ROUND, holesRepeated: true, seed: 8 }],
     ['of a player who made every par', { ...front, rows: [{ name: 'Ana', strokes: front.par }] }],
   ])('%s', async (_, card) => {
     const { strokes, sureShare } = await scan(card);
@@ -104,9 +105,9 @@ describe('reading a drawn card', { timeout: 180_000 }, () => {
   test('rows under other names are handed out as guesses', async () => {
     const players = ['Zoe', 'Kit'].map((name) => ({ playerId: name, name }));
     const { rows, sureShare } = await scan(front, { players });
-    expect(rows.map(({ playerId, named }) => [playerId, named])).toEqual([
-      ['Zoe', false],
+    expect(rows.map(({ playerId, named }) => [playerId, named]).sort()).toEqual([
       ['Kit', false],
+      ['Zoe', false],
     ]);
     expect(sureShare).toBe(0);
   });
@@ -117,6 +118,22 @@ describe('reading a drawn card', { timeout: 180_000 }, () => {
       .composite([{ input: clip, left: 400, top: 30 }])
       .toBuffer();
     const { strokes, sureShare } = await scan(front, {}, photo);
+    expect(strokes).toEqual(written(front));
+    expect(sureShare).toBe(0);
+  });
+
+  test('a shadow across the card loses no row', async () => {
+    const shadow = Buffer.from(
+      '<svg width="700" height="700"><circle cx="350" cy="350" r="350" opacity=".55"/></svg>',
+    );
+    const photo = await sharp(await drawCard(front))
+      .composite([{ input: shadow }])
+      .toBuffer();
+    expect((await scan(front, {}, photo)).strokes).toEqual(written(front));
+  });
+
+  test('with no lines between the holes, none is sure', async () => {
+    const { strokes, sureShare } = await scan({ ...front, columnLines: false });
     expect(strokes).toEqual(written(front));
     expect(sureShare).toBe(0);
   });

@@ -28,7 +28,7 @@ test('a reading past its time is stopped', async () => {
 
 test('a thread that crashes fails only its own photo', async () => {
   const queue = queueWith({});
-  const crashing = queue.read({ photo: await drawCard(SAMPLE_ROUND), expected: null as any });
+  const crashing = queue.read({ photo: await drawCard(SAMPLE_ROUND), expected: null as never });
   const next = keyOf(queue.read(junk));
   await expect(crashing).rejects.toThrow(/null/);
   expect(await next).toBe('scan.notAnImage');

@@ -3,19 +3,11 @@ import type { Grid } from '../grid/grid';
 import { labelSpan } from '../grid/labelSpan';
 import type { Span } from '../grid/rows';
 import { type Blob, findBlobs } from '../image/blobs';
-import {
-  boxAround,
-  centreOf,
-  crop,
-  heightOf,
-  resized,
-  transposed,
-  turnedClockwise,
-  widthOf,
-} from '../image/raster';
+import { boxAround, centreOf, crop, heightOf, transposed, turnedClockwise, widthOf } from '../image/raster';
+import { blurred, thickened } from '../image/filters';
 import type { Box, Raster } from '../image/raster';
 import type { Frame, Recognizer } from '../text/recognizer';
-import { readStrip } from '../text/strip';
+import { readStrip, type Setting } from '../text/strip';
 import { bandBetween, lifted } from './ink';
 
 /** Runs of strokes along the row, split wherever more than `gap` pixels are bare. */
@@ -30,13 +22,21 @@ function clusters(strokes: Box[], gap: number): Box[] {
   return found;
 }
 
-const isInitial = (word: Raster): boolean => word.width < word.height * 1.3;
+/** A second opinion costs time, so it is asked for only where the first left a name in doubt. */
+export type Attempt = 'first' | 'second';
 
-/** A lone letter has no neighbours to be read by, so it gets a second look in a capital's usual shape. */
-const squared = (letter: Raster): Raster => resized(letter, letter.height, letter.height);
+const SETTINGS: Record<Attempt, Setting> = {
+  first: { height: 40, gap: 6, stretch: 0.85 },
+  second: { height: 32, gap: 4, stretch: 1.3 },
+};
 
 /** One reading for each way that the heading may have been written. */
-export async function readLabel(grid: Grid, row: Span, recognize: Recognizer): Promise<Frame[][]> {
+export async function readLabel(
+  grid: Grid,
+  row: Span,
+  attempt: Attempt,
+  recognize: Recognizer,
+): Promise<Frame[][]> {
   const { downward } = grid.anchor;
   const { ink, cells, level } = bandBetween(grid.sheet, labelSpan(grid, row), downward, 'anywhere');
   const space = boxAround(cells);
@@ -47,11 +47,12 @@ export async function readLabel(grid: Grid, row: Span, recognize: Recognizer): P
   const strokes = findBlobs(ink, level, 16).filter(isWriting);
   if (strokes.length === 0) return [];
   const { alone } = lifted(ink, strokes, level);
+  const writing = attempt === 'first' ? alone : blurred(thickened(alone), 1);
   const cut = (gap: number): Raster[] =>
     clusters(strokes, gap)
       .filter((box) => Math.max(heightOf(box), downward ? widthOf(box) : 0) >= 12)
       .map((box) =>
-        crop(alone, {
+        crop(writing, {
           ...box,
           top: Math.max(box.top, space.top - 6),
           bottom: Math.min(box.bottom, space.bottom + 10),
@@ -67,9 +68,8 @@ export async function readLabel(grid: Grid, row: Span, recognize: Recognizer): P
         clockwise.map((word) => turnedClockwise(turnedClockwise(word))),
         cut(0).map(transposed),
       ]
-    : [words, ...(words.length > 0 && words.every(isInitial) ? [words.map(squared)] : [])];
+    : [words];
   const readings: Frame[][] = [];
-  for (const pieces of ways)
-    readings.push((await readStrip(recognize, pieces, { height: 40, gap: 6, stretch: 0.85 })).flat());
+  for (const pieces of ways) readings.push((await readStrip(recognize, pieces, SETTINGS[attempt])).flat());
   return readings;
 }

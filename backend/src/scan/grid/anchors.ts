@@ -1,5 +1,5 @@
 // Finds the printed hole numbers, or failing those the pars, which fix where a nine lies and which way is up.
-import { distance, mapped, paint, sample, type Point, type Raster } from '../image/raster';
+import { between, distance, mapped, paint, sample, type Point, type Raster } from '../image/raster';
 import { best, clamp, mean, median, quantile, range } from '../numbers';
 import type { Recognizer } from '../text/recognizer';
 import { chanceOfNumber } from '../text/spelling';
@@ -94,7 +94,12 @@ function cutOut(photo: Raster, anchor: Anchor, place: Point): Raster {
   return mapped(piece, (shade) => clamp((shade - paper) / (ink - paper || 1), 0, 1));
 }
 
-async function readsAsExpected(photo: Raster, anchor: Anchor, recognize: Recognizer): Promise<boolean> {
+async function readsAsExpected(
+  photo: Raster,
+  anchor: Anchor,
+  least: number,
+  recognize: Recognizer,
+): Promise<boolean> {
   const pieces = anchor.places.map((place) => cutOut(photo, anchor, place));
   const readings = await readStrip(recognize, pieces, {
     height: 42,
@@ -107,12 +112,23 @@ async function readsAsExpected(photo: Raster, anchor: Anchor, recognize: Recogni
   });
   const count = right.filter(Boolean).length;
   // Pars look the same one place along, so only their two ends show that the run is the whole nine.
-  return anchor.firstHole === null ? count >= NINE - 2 && right[0] && right[NINE - 1] : count >= 5;
+  return anchor.firstHole === null ? count >= NINE - 2 && right[0] && right[NINE - 1] : count >= least;
 }
 
 /** Everything printed in a card's tables is the same way up. */
 const agrees = (a: Anchor, b: Anchor): boolean =>
   a.downward === b.downward && Math.cos(headingOf(a) - headingOf(b)) > 0.8;
+
+/** Where the back nine's numbers are expected, fewer of them need be legible. */
+function continues(front: Anchor, back: Anchor): boolean {
+  const expected = between(front.places[0], front.places[NINE - 1], 1.5);
+  const [pitch, angle] = [pitchOf(front), headingOf(front)];
+  const offLine =
+    (back.places[0].y - expected.y) * Math.cos(angle) - (back.places[0].x - expected.x) * Math.sin(angle);
+  return (
+    back.firstHole === 10 && distance(expected, back.places[0]) < 3 * pitch && Math.abs(offLine) < 0.6 * pitch
+  );
+}
 
 function depthOf({ places: [{ x, y }] }: Anchor, reference: Anchor): number {
   const angle = textAngleOf(reference);
@@ -138,14 +154,21 @@ export function searchForAnchors(photo: Raster, likeness: Likeness, recognize: R
       if (
         candidate.score > Math.max(LEAST_SCORE[firstHole ?? 'pars'], listed[0].score * 0.6) &&
         isOpen(candidate) &&
-        (await readsAsExpected(photo, candidate, recognize))
+        (await readsAsExpected(
+          photo,
+          candidate,
+          found.some((anchor) => continues(anchor, candidate)) ? 3 : 5,
+          recognize,
+        ))
       )
         found.push(candidate);
   }
 
   return {
     async holeRows(wanted) {
-      const hasAll = (): boolean => wanted.every((hole) => found.some((anchor) => anchor.firstHole === hole));
+      // Some cards number three or four nines from 1, and have no 10 to find.
+      const hasAll = (): boolean =>
+        found.length > 2 || wanted.every((hole) => found.some((anchor) => anchor.firstHole === hole));
       for (const radius of NEIGHBOURHOODS) {
         const fresh = findMarks(photo, radius)
           .flatMap(findRuns)

@@ -13,6 +13,9 @@ export interface SampleCard extends Shot {
   /** Holes run down the card, with a column for each player. */
   downward?: boolean;
   circleBirdies?: boolean;
+  columnLines?: boolean;
+  /** The hole numbers are printed again after the first two players. */
+  holesRepeated?: boolean;
   /** What is added to each written Out and In, or `none` to leave them blank. */
   totals?: number | 'none';
   /** Another seed is another hand. */
@@ -74,16 +77,17 @@ function tableOf(card: SampleCard): TableRow[] {
         : totals + sum(slots.map((slot) => strokes[slot] ?? 0));
     return { entries: row(name, entry, total), handwritten: true };
   });
+  const holes: TableRow = {
+    entries: row(
+      'Hole',
+      (slot) => firstHole + slot,
+      ([slot]) => (firstHole + slot === 1 ? 'Out' : 'In'),
+    ),
+    fill: '#1d4634',
+    colour: '#fff',
+  };
   return [
-    {
-      entries: row(
-        'Hole',
-        (slot) => firstHole + slot,
-        ([slot]) => (firstHole + slot === 1 ? 'Out' : 'In'),
-      ),
-      fill: '#1d4634',
-      colour: '#fff',
-    },
+    holes,
     { entries: row('White', yards, (slots) => sum(slots.map(yards))) },
     {
       entries: row(
@@ -93,7 +97,7 @@ function tableOf(card: SampleCard): TableRow[] {
       ),
       fill: '#d9e2d3',
     },
-    ...players,
+    ...(card.holesRepeated ? players.toSpliced(2, 0, holes) : players),
     {
       entries: row(
         '',
@@ -153,7 +157,7 @@ export function drawCard(card: SampleCard): Promise<Buffer> {
       const [x, y] = upright(MARGIN + sum(sizes.slice(0, index)), MARGIN + rowIndex * lane);
       const [width, height] = upright(sizes[index], lane);
       return {
-        ruling: `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${row.fill ?? 'none'}" stroke="#555" stroke-width="1.5"/>`,
+        ruling: `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${row.fill ?? 'none'}" stroke="#555" stroke-width="1.5" ${card.columnLines === false ? `stroke-dasharray="${width} ${height}" stroke-linecap="butt"` : ''}/>`,
         writing: write(entry, x + width / 2, y + height / 2, width, row, random),
       };
     }),

@@ -46,6 +46,13 @@ test('the fullest card fits a small phone offline, and the keypad never moves', 
   await expectSteady();
   await look(page, 'score-moved-on');
 
+  for (let height = 650; height <= 860; height += 6) {
+    await page.setViewportSize({ width: 375, height });
+    await expect
+      .poll(() => overflowOf(page, 'scorecard-scroll'), `${height} points tall`)
+      .toEqual({ down: 0, across: 0 });
+  }
+
   const small = await page
     .getByRole('button')
     .evaluateAll((buttons) =>

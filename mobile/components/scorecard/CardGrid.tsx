@@ -12,7 +12,7 @@ import type { CellId } from '@/lib/scoring/cursor';
 import { space, TAP_SIZE, themedStyles } from '@/lib/theme';
 import { ScoreMark } from './ScoreMark';
 
-export interface GridProps {
+interface GridProps {
   card: Card;
   players: readonly Player[];
   voice: Voice;

@@ -7,7 +7,7 @@ import { alertWords } from '@/lib/scoring/notice';
 import { rowsWanted, tagsAt } from '@/lib/scoring/ridingTags';
 import { space } from '@/lib/theme';
 import type { DockProps } from './Dock';
-import { useIsRoomy } from './dockSize';
+import { useIsRoomy, useSpareHeight } from './dockSize';
 import { Flourish } from './Flourish';
 import { RidingLine } from './RidingLine';
 
@@ -15,13 +15,14 @@ export const HoleBets = memo(function HoleBets({ keeper, scoring, onOpenHole }: 
   const { round, cursor, alert, feat } = scoring;
   const voice = voiceOf(round, keeper.actorId);
   const isRoomy = useIsRoomy();
+  const mostRows = Math.min(4, 2 + Math.floor(useSpareHeight() / 62));
   return (
     <View style={isRoomy && styles.roomy}>
       <RidingLine
         hole={cursor.hole}
         tags={tagsAt(round, cursor, voice)}
         alert={alert && alertWords(round, alert, voice)}
-        rows={Math.max(2, Math.min(rowsWanted(gamesIn(round, cursor.foursome)), isRoomy ? 4 : 2))}
+        rows={Math.max(2, Math.min(rowsWanted(gamesIn(round, cursor.foursome)), mostRows))}
         onOpen={onOpenHole}
       />
       {/* An alert has the same place, and matters more. */}

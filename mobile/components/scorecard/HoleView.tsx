@@ -9,7 +9,7 @@ import { playerLine } from '@/lib/scoring/playerLines';
 import type { Scorekeeper, Scoring } from '@/lib/scoring/scorekeeper';
 import { space } from '@/lib/theme';
 import { CardChooser } from './CardChooser';
-import { useIsRoomy } from './dockSize';
+import { useIsRoomy, useSpareHeight } from './dockSize';
 import { HoleBar } from './HoleBar';
 import { NineSoFar } from './NineSoFar';
 import { openEnding } from './OnwardPanel';
@@ -31,6 +31,8 @@ export function HoleView({ keeper, scoring, voice, editable, bets }: HoleViewPro
   const { id, status } = round;
   const seats = seatsIn(round, foursome);
   const isRoomy = useIsRoomy();
+  const spare = useSpareHeight();
+  const hasRoomForNine = seats.length < 3 || (seats.length === 3 && spare >= 175);
   const [choosingCard, setChoosingCard] = useState(false);
   const chooseCard = useCallback(() => setChoosingCard(true), [setChoosingCard]);
   const finish = useCallback(() => openEnding({ id, status }), [id, status]);
@@ -71,7 +73,7 @@ export function HoleView({ keeper, scoring, voice, editable, bets }: HoleViewPro
               selected={editable && seat.playerId === cursor.playerId}
             />
           ))}
-          {seats.length < (isRoomy ? 4 : 3) && <NineSoFar round={round} place={cursor} voice={voice} />}
+          {hasRoomForNine && <NineSoFar round={round} place={cursor} voice={voice} />}
         </View>
       </Swipeable>
       {choosingCard && <CardChooser round={round} keeper={keeper} onClose={() => setChoosingCard(false)} />}

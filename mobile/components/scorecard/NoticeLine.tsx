@@ -9,6 +9,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import type { Notice } from '@/lib/scoring/notice';
 import { space, TAP_SIZE } from '@/lib/theme';
+import { useIsRoomy } from './dockSize';
 
 /** In characters. Longer words are set smaller, so that three lines take the room of two. */
 const ONE_LINE = 30;
@@ -26,13 +27,14 @@ interface NoticeLineProps extends Partial<Notice> {
 
 export const NoticeLine = memo(function NoticeLine(props: NoticeLineProps): ReactElement {
   const { roundId, viewerId, text, detail, urgent, hole, moneyOf, cents, onOpenHole, onUndo } = props;
+  const isRoomy = useIsRoomy();
   const isLong = (text?.length ?? 0) > (detail ? ONE_LINE : 2 * ONE_LINE);
   const spoken = [text, detail].filter(Boolean).join('. ');
   useEffect(() => {
     if (spoken) announce(spoken);
   }, [spoken]);
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, isRoomy && styles.roomy]}>
       <View role="status" testID="notice" style={styles.words}>
         {hole !== undefined && (
           <Tap
@@ -70,6 +72,7 @@ export const NoticeLine = memo(function NoticeLine(props: NoticeLineProps): Reac
 
 const styles = StyleSheet.create({
   line: { minHeight: TAP_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.row, paddingLeft: 2 },
+  roomy: { marginVertical: space.row },
   words: { flex: 1 },
   text: { fontWeight: '700' },
   compact: { fontSize: 12, lineHeight: 14 },

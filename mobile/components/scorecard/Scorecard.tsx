@@ -16,6 +16,7 @@ import type { Scorekeeper } from '@/lib/scoring/scorekeeper';
 import { useSignal } from '@/lib/signal';
 import { space } from '@/lib/theme';
 import { Dock } from './Dock';
+import { useSpareHeight } from './dockSize';
 import { HoleBets } from './HoleBets';
 import { HoleSheet } from './HoleSheet';
 import { HoleView } from './HoleView';
@@ -23,7 +24,6 @@ import { ThemeSwitch } from './ThemeSwitch';
 
 /** In a window shorter than this a pinned keypad would leave no room for the players. */
 const PINNED_FROM = 460;
-const FITS_FROM = 640;
 
 function Board({ keeper }: { keeper: Scorekeeper }): ReactElement {
   const scoring = useSignal(keeper.state);
@@ -34,7 +34,8 @@ function Board({ keeper }: { keeper: Scorekeeper }): ReactElement {
 
   // Where the players may not all fit, the selected one is kept in view.
   const scroller = useRef<ScrollView>(null);
-  const mayOverflow = isPinned && (height < FITS_FROM || fontScale > 1);
+  const spare = useSpareHeight();
+  const mayOverflow = isPinned && (spare < 0 || fontScale > 1);
   const isLowerRow =
     seatsIn(round, cursor.foursome).findIndex(({ playerId }) => playerId === cursor.playerId) >= 2;
   useEffect(() => {

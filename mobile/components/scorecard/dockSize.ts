@@ -1,15 +1,24 @@
-// The keypad's size. Whatever stands in for it takes the same room, so nothing moves under the thumb.
+// How the Scorecard spends the screen's height. Whatever stands in for the keypad takes the same room.
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export const KEY_GAP = 5;
 
-const ROOMY_HEIGHT = 760;
+/** What four players, the keypad and one banner need at their tightest. */
+const TIGHTEST = 644;
 
-export const useIsRoomy = (): boolean => useWindowDimensions().height >= ROOMY_HEIGHT;
+/** The height beyond that, clear of the status bar and the home bar. Below zero, the players scroll. */
+export function useSpareHeight(): number {
+  const { top, bottom } = useSafeAreaInsets();
+  return useWindowDimensions().height - top - bottom - TIGHTEST;
+}
+
+export const useIsRoomy = (): boolean => useSpareHeight() >= 100;
 
 export function useKeypadSize(): { caption: number; key: number; whole: number } {
-  const { height, fontScale } = useWindowDimensions();
-  const caption = height >= ROOMY_HEIGHT ? 36 : 26;
-  const key = height >= ROOMY_HEIGHT || fontScale > 1.1 ? 58 : 48;
+  const isRoomy = useIsRoomy();
+  const { fontScale } = useWindowDimensions();
+  const caption = isRoomy ? 36 : 26;
+  const key = isRoomy || fontScale > 1.1 ? 58 : 48;
   return { caption, key, whole: caption + 2 * key + KEY_GAP };
 }

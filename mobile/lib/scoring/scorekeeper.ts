@@ -30,7 +30,7 @@ export interface Scoring {
   feat?: CellId;
 }
 
-export interface Surroundings {
+interface Surroundings {
   actorId: string;
 
   submit: (edit: PlayerEdit) => Outcome;

@@ -66,6 +66,12 @@ test('nothing in the headers pushes a plain-HTTP visitor to HTTPS', async () => 
   expect(headers.get('strict-transport-security')).toBeNull();
 });
 
+test('no reply of the API may be cached', async () => {
+  const ana = await server.signUp('Ana');
+  for (const path of ['/me', '/rounds', '/codes/ZZZZZZ'])
+    expect((await ana.get(path)).headers.get('cache-control')).toBe('no-store');
+});
+
 test('the development web app, on another origin, may send its token', async () => {
   const asking = {
     origin: 'http://localhost:8081',

@@ -32,3 +32,9 @@ export function securityHeaders({ publicUrl }: Config): RequestHandler {
 
 /** Any origin may call the API, as `expo start --web` does: no cookie is used, so a page has only its own token. */
 export const crossOrigin: RequestHandler = cors({ maxAge: 7200, exposedHeaders: ['Retry-After'] });
+
+/** Otherwise a phone may keep a reply on disk, and show it stale or after sign-out. The web app's files override this. */
+export const noStore: RequestHandler = (_request, response, next) => {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+};

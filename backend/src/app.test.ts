@@ -20,7 +20,7 @@ test('logs hold no token, phone or email, even when a failure quotes them', asyn
   onTestFinished(() => printed.mockRestore());
   await db.execute(sql`
     create function quote_user() returns trigger language plpgsql
-    as $$ begin raise 'Cannot store % % %', new.email, new.phone, new.id; end $$`);
+    as $$ begin raise 'Cannot store % % %', new.email, new.phone, '12345678' || repeat('x', 24); end $$`);
   await db.execute(
     sql`create trigger failing before insert on users for each row execute function quote_user()`,
   );

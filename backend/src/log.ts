@@ -4,9 +4,11 @@ import { rootCause } from './errors';
 
 export type Log = Logger;
 
-const EMAIL_TOKEN_OR_PHONE = /[^\s@]{1,64}@\S+|[\w-]{32,}|\+?\d[\d ().-]{5,}\d/g;
+/** Emails, tokens, then phones: run first, the phone pattern would take the digits that start a token. */
+const SECRETS = [/[^\s@]{1,64}@\S+/g, /[\w-]{32,}/g, /\+?\d[\d ().-]{5,}\d/g];
 
-const scrubbed = (text: string): string => text.slice(0, 500).replace(EMAIL_TOKEN_OR_PHONE, '[hidden]');
+const scrubbed = (text: string): string =>
+  SECRETS.reduce((rest, secret) => rest.replace(secret, '[hidden]'), text).slice(0, 500);
 
 function describeError(error: unknown): object {
   const cause = rootCause(error);

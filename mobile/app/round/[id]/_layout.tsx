@@ -2,17 +2,22 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { MissingRound } from '@/components/lobby/MissingRound';
+import { LatestRound, RestWhenCovered } from '@/components/round/RestWhenCovered';
 import { useFollowRound } from '@/lib/links/useFollowRound';
-import { CurrentRoundProvider } from '@/lib/round/currentRound';
 import { useRound } from '@/lib/round/useRound';
 
 // Made once, so that a new score renders only the screens that read the round.
-const screens = <Stack screenOptions={{ headerShown: false }} />;
+const screens = (
+  <Stack
+    screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+    screenLayout={({ children }) => <RestWhenCovered>{children}</RestWhenCovered>}
+  />
+);
 
 export default function RoundLayout(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const state = useRound(id);
   useFollowRound(state.status === 'ready' ? state : null);
   if (state.status !== 'ready') return <MissingRound roundId={id} reason={state.status} />;
-  return <CurrentRoundProvider value={state}>{screens}</CurrentRoundProvider>;
+  return <LatestRound value={state}>{screens}</LatestRound>;
 }

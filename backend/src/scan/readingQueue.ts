@@ -5,7 +5,7 @@ import { SCAN_PROBLEMS, type ScanRow } from '@carryover/core/protocol/scans';
 import { ScanFailure } from './failures';
 import type { Answer, Task } from './worker';
 
-export const QUEUE_LIMITS = { photos: 8, readingMs: 60_000, idleMs: 10 * 60_000 };
+export const QUEUE_LIMITS = { photos: 8, readingMs: 120_000, idleMs: 10 * 60_000 };
 
 function startWorker(): Worker {
   if (!import.meta.url.endsWith('.ts')) return new Worker(new URL('scan-worker.js', import.meta.url));

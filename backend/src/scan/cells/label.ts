@@ -40,10 +40,14 @@ export async function readLabel(
   const { downward } = grid.anchor;
   const { ink, cells, level } = bandBetween(grid.sheet, labelSpan(grid, row), downward, 'anywhere');
   const space = boxAround(cells);
+  // Scraps of ruling and the card's edge: thin and as tall as the row, or flat and long.
+  const isRuling = (blob: Blob): boolean =>
+    (heightOf(blob) > heightOf(space) * 0.85 && widthOf(blob) < 9) ||
+    (heightOf(blob) < heightOf(space) * 0.5 && widthOf(blob) > Math.max(40, heightOf(blob) * 4.5));
   const isWriting = (blob: Blob): boolean =>
     Math.abs(centreOf(blob).y - centreOf(space).y) < heightOf(space) * 0.48 &&
     centreOf(blob).x < space.right &&
-    !(heightOf(blob) > heightOf(space) * 1.1 && (widthOf(blob) < 10 || blob.left < space.left));
+    !isRuling(blob);
   const strokes = findBlobs(ink, level, 16).filter(isWriting);
   if (strokes.length === 0) return [];
   const { alone } = lifted(ink, strokes, level);

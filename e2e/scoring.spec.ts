@@ -216,7 +216,7 @@ test('fixing hole 3 from hole 10 moves the money and the presses, and comes back
   await expect(page).toHaveURL(/score$/);
   await expectHole(page, 10);
   await expect(page.getByTestId('alert')).toHaveText('Automatic press: a new $5 bet from the 4th');
-  await expect(page.getByTestId('notice')).toHaveText('Your 3rd, 5 → 4, by you: no money moved');
+  await expect(page.getByTestId('notice')).toHaveText('Your 3rd, 5 → 4: no money moved');
   await expect(bens.getByTestId('notice')).toHaveText("Ana's 3rd, 5 → 4, by Ana: no money moved");
   expect((await api.getRound(ana, round)).scores.Ana).toEqual([...pars(9), ...Array(9).fill(null)]);
 

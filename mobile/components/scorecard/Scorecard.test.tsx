@@ -143,7 +143,7 @@ it('fixes a cell from the full card and comes back to the same hole', async () =
   fireEvent.press(screen.getByLabelText('Card'));
   fireEvent.press(await screen.findByLabelText('Ben, hole 1: 5'));
   keyIn(4);
-  expect(await screen.findByText("Ben's 1st, 5 → 4, by you: you −$15")).toBeOnTheScreen();
+  expect(await screen.findByText("Ben's 1st, 5 → 4: you −$15")).toBeOnTheScreen();
   expect(screen.getByTestId('hole')).toHaveTextContent('Hole 3');
   expect(scoresOn(1)).toEqual([4, 4, 5, 5]);
 });

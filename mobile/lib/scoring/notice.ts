@@ -72,8 +72,8 @@ function correctionNotice(round: Round, step: ScoreStep, voice: Voice): Notice {
   const money = moneyOf
     ? `${nameOf(voice, moneyOf, 'you')} ${formatSigned(moved(moneyOf))}`
     : 'no money moved';
-  const author = by === voice.viewerId ? 'you' : authorName(round, by);
-  const text = `${whose(voice, playerId)} ${ordinal(hole)}, ${from} → ${to ?? '—'}, by ${author}: ${money}`;
+  const author = by === voice.viewerId ? '' : `, by ${authorName(round, by)}`;
+  const text = `${whose(voice, playerId)} ${ordinal(hole)}, ${from} → ${to ?? '—'}${author}: ${money}`;
   return { text, hole, moneyOf, urgent: true };
 }
 

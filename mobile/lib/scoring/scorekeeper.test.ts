@@ -144,7 +144,7 @@ describe('the card stays on its hole', () => {
     phone.keeper.clear();
     phone.keys(3);
     expect(phone.at()).toBe('1 -');
-    expect(phone.notice()?.text).toBe("B's 1st, 5 → 3, by you: you −$10");
+    expect(phone.notice()?.text).toBe("B's 1st, 5 → 3: you −$10");
   });
 
   it('when a gap behind the group is filled', () => {

@@ -2,7 +2,7 @@
 import type { Frame } from './recognizer';
 
 /** `letters` holds, for each letter of the text, the symbols that may stand for it. */
-export function chanceOfSpelling(frames: readonly Frame[], letters: readonly string[]): number {
+function chanceOfSpelling(frames: readonly Frame[], letters: readonly string[]): number {
   const states = ['', ...letters.flatMap((letter) => [letter, ''])];
   let chances = states.map((_, state): number => (state === 0 ? 1 : 0));
   for (const frame of frames)

@@ -26,7 +26,8 @@ import {
   STEPS,
   withPlayers,
 } from '@/lib/setup/draft';
-import { forgetDraft, type UpdateDraft, useDraft } from '@/lib/setup/useDraft';
+import { forgetDraft } from '@/lib/setup/savedDraft';
+import { type UpdateDraft, useDraft } from '@/lib/setup/useDraft';
 import { useRecents } from '@/lib/setup/useRecents';
 import { AddPlayerFields } from './AddPlayer';
 import { CourseStep } from './CourseStep';
@@ -49,7 +50,8 @@ export function NewRound({ user }: { user: Profile }): ReactElement {
   const reviewed = review(draft);
   // Nobody gets past a step that has something wrong with it.
   const step = 'problem' in reviewed ? Math.min(draft.step, reviewed.step) : draft.step;
-  useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [step]);
+  // The round's games are listed at the top, so one just added comes into view.
+  useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [step, draft.games.length]);
 
   const withCourseKept = (old: Draft): Draft => ({ ...old, courseName: text.courseName });
 
@@ -82,9 +84,7 @@ export function NewRound({ user }: { user: Profile }): ReactElement {
     if ('problem' in reviewed) return reviewed.problem;
     const outcome = rehearse(reviewed.round, edit, user.id);
     if (outcome.status === 'applied') update((old) => ({ ...old, games: outcome.round.games }));
-    if (outcome.status === 'refused') return outcome.error;
-    scroller.current?.scrollTo({ y: 0 });
-    return null;
+    return outcome.status === 'refused' ? outcome.error : null;
   };
 
   async function next(): Promise<void> {

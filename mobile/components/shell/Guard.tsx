@@ -3,6 +3,7 @@ import { Redirect } from 'expo-router';
 import { getFocusedRouteNameFromRoute } from 'expo-router/react-navigation';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useHasGuestPass, useUser } from '@/lib/session/useSession';
+import { forgetDraft } from '@/lib/setup/savedDraft';
 import { forgetRecents } from '@/lib/setup/useRecents';
 
 const OPEN_TO_ALL = /^(\(auth\)|join|invite|scan-qr|\+not-found)(\/|$)/;
@@ -35,5 +36,6 @@ function ToSignIn({ from }: { from: string }): ReactElement {
   const [next] = useState(from);
   // Every sign-out passes through here, and leaves no partners' names behind.
   useEffect(forgetRecents, []);
+  useEffect(forgetDraft, []);
   return <Redirect href={{ pathname: '/sign-in', params: next === '/' ? {} : { next } }} />;
 }

@@ -1,13 +1,16 @@
 // Holds the round being set up outside its screen, so that leaving and coming back loses nothing.
 import type { Profile } from '@carryover/core/protocol/accounts';
-import { useState } from 'react';
-import { createSignal, useSignal } from '@/lib/signal';
+import { useEffect, useState } from 'react';
+import { useSignal } from '@/lib/signal';
 import { newId } from '@/lib/sync/newId';
 import { type Draft, selfAsPlayer } from './draft';
+import { heldDraft, keepDraft, recallDraft } from './savedDraft';
 
-const held = createSignal<Draft | null>(null);
-
-export const forgetDraft = (): void => held.set(null);
+/** False for the moment that it takes to read the saved draft. */
+export function useDraftRecalled(): boolean {
+  useEffect(() => void recallDraft(), []);
+  return useSignal(heldDraft) !== undefined;
+}
 
 export type UpdateDraft = (change: (draft: Draft) => Draft) => void;
 
@@ -18,7 +21,12 @@ export function useDraft(user: Profile): { draft: Draft; isStarted: boolean; upd
     players: [selfAsPlayer(user, newId())],
     games: [],
   }));
-  const orBlank = (draft: Draft | null): Draft => (draft?.organizerId === user.id ? draft : blank);
-  const draft = orBlank(useSignal(held));
-  return { draft, isStarted: draft !== blank, update: (change) => held.set(change(orBlank(held.get()))) };
+  const orBlank = (draft: Draft | null | undefined): Draft =>
+    draft?.organizerId === user.id ? draft : blank;
+  const draft = orBlank(useSignal(heldDraft));
+  return {
+    draft,
+    isStarted: draft !== blank,
+    update: (change) => keepDraft(change(orBlank(heldDraft.get()))),
+  };
 }

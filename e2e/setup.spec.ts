@@ -233,6 +233,52 @@ test('bad input gets a message beside its field, and nothing typed is lost', asy
   await expect(page.getByText('A skin is $3 from the other player')).toBeVisible();
 });
 
+test('a set-up survives a reload, and is gone once the round is made or its user signs out', async ({
+  api,
+  phone,
+}) => {
+  const ana = await api.signUp();
+  const page = await phone({ user: ana, path: '/new-round', size: 'small' });
+  const saved = () => page.evaluate(() => JSON.stringify(localStorage));
+  await field(page, 'Course name').fill('Seaview');
+  await toGames(page, ['Ben', 'Cy']);
+  await button(page, /^9-Point/).click();
+  await button(page, 'Add 9-Point').click();
+  await expect(button(page, /^Edit 9-Point/)).toBeInViewport();
+
+  await page.reload();
+  await expect(button(page, /^Edit 9-Point, Ana, Ben and Cy/)).toBeVisible();
+  await button(page, 'Lobby').click();
+  expect(await savedRound(api, ana, page)).toMatchObject({ courseName: 'Seaview' });
+
+  await page.goto('/new-round');
+  await expect(field(page, 'Course name')).toHaveValue('Old Mill');
+  await toGames(page, ['Quentin']);
+  await expect.poll(saved).toContain('Quentin');
+  await page.goto('/profile');
+  await button(page, 'Sign out').click();
+  await expect(page).toHaveURL('/sign-in');
+  await expect.poll(saved).not.toContain('Quentin');
+});
+
+test('a late arrival’s missing handicap is set without leaving the net game', async ({ api, phone }) => {
+  const ana = await api.signUp();
+  const round = await api.createRound(ana, { players: [ana, 'Ben'], games: [{ type: 'skins', net: true }] });
+  await api.join(null, round, { guestName: 'Eli' });
+  const page = await phone({ user: ana, path: `/round/${round.id}/games`, size: 'small' });
+  await button(page, /^Edit Skins/).click();
+  await page.getByRole('checkbox', { name: 'Eli' }).click();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Eli needs a handicap for net Skins').last()).toBeInViewport();
+  await button(page, 'Set handicap').click();
+  await field(page, 'Handicap').fill('15');
+  await field(page, 'Handicap').press('Enter');
+  await expect(shown(page, 'Eli needs a handicap for net Skins')).toHaveCount(0);
+  await button(page, 'Save').click();
+  const { players } = await savedRound(api, ana, page, ({ games }) => games[0].playerIds.length === 3);
+  expect(players.at(-1)).toMatchObject({ name: 'Eli', handicap: 15 });
+});
+
 test('a number shows its account first, and a new number makes a placeholder', async ({ api, phone }) => {
   const [ana, sam] = [await api.signUp(), await api.signUp('Samuel Ortiz', { homeClub: 'Seaview' })];
   const page = await phone({ user: ana, path: '/new-round', size: 'small' });

@@ -10,7 +10,7 @@ import { newId } from '@/lib/sync/newId';
 import { GameChoice } from './GameChoice';
 import { GAME_FORMS } from './gameForms';
 import { GameRow } from './GameRow';
-import { type EditGames, GameSheet } from './GameSheet';
+import { type EditGames, GameSheet, type GameSheetProps } from './GameSheet';
 
 /** A group that plays one game net usually plays them all so. */
 function newGame(type: GameType, round: Round): Game {
@@ -22,13 +22,13 @@ function newGame(type: GameType, round: Round): Game {
   return withDefaultLineup({ ...game, options: { ...options, ...shared } }, round);
 }
 
-interface GameSetupProps {
+interface GameSetupProps extends Pick<GameSheetProps, 'Remedy'> {
   round: Round;
   /** Left out, the games can only be read. */
   onEdit?: EditGames;
 }
 
-export function GameSetup({ round, onEdit }: GameSetupProps): ReactElement {
+export function GameSetup({ round, onEdit, Remedy }: GameSetupProps): ReactElement {
   const [opened, setOpened] = useState<Game | null>(null);
   if (!onEdit && round.games.length === 0)
     return <Empty message="No games in this round: it only keeps score." />;
@@ -49,7 +49,13 @@ export function GameSetup({ round, onEdit }: GameSetupProps): ReactElement {
         </Section>
       )}
       {onEdit && opened && (
-        <GameSheet round={round} opened={opened} onEdit={onEdit} onClose={() => setOpened(null)} />
+        <GameSheet
+          round={round}
+          opened={opened}
+          onEdit={onEdit}
+          Remedy={Remedy}
+          onClose={() => setOpened(null)}
+        />
       )}
     </>
   );

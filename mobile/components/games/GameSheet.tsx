@@ -4,8 +4,9 @@ import type { Problem } from '@carryover/core/protocol/problem';
 import type { Game } from '@carryover/core/round/card';
 import type { EditOf } from '@carryover/core/round/changes';
 import { parseStake } from '@carryover/core/round/fields';
+import { unplayable } from '@carryover/core/round/readiness';
 import type { Round } from '@carryover/core/round/round';
-import { type ReactElement, useState } from 'react';
+import { type ComponentType, type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -24,19 +25,21 @@ import { Lineup } from './Lineup';
 /** Gives the reason if the edit was refused. */
 export type EditGames = (edit: EditOf<'game.put' | 'game.remove'>) => Problem | null;
 
-interface GameSheetProps {
+export interface GameSheetProps {
   round: Round;
   opened: Game;
   onEdit: EditGames;
   onClose: () => void;
+  /** Offers to put right what keeps the game from being played. */
+  Remedy?: ComponentType<{ game: Game }>;
 }
 
-export function GameSheet({ round, opened, onEdit, onClose }: GameSheetProps): ReactElement {
+export function GameSheet({ round, opened, onEdit, onClose, Remedy }: GameSheetProps): ReactElement {
   const { stakeLabel, Options } = GAME_FORMS[opened.type];
   const title = gameTitle(opened);
   const isNew = !round.games.some(({ id }) => id === opened.id);
   const [chosen, setChosen] = useState(opened);
-  const [refusal, setRefusal] = useState<Problem | null>(null);
+  const [refused, setRefused] = useState<Problem | null>(null);
   const {
     control,
     handleSubmit,
@@ -44,15 +47,16 @@ export function GameSheet({ round, opened, onEdit, onClose }: GameSheetProps): R
   } = useForm({ defaultValues: { stake: String(opened.stake / 100) } });
   const stake = parseStake(useWatch({ control, name: 'stake' }));
   const game = stake.ok ? { ...chosen, stake: stake.value } : chosen;
+  const isRemedied = refused?.key === 'player.noHandicap' && unplayable(round.players, game) === null;
 
   function change(changed: Game): void {
     setChosen(changed);
-    setRefusal(null);
+    setRefused(null);
   }
 
   function send(edit: Parameters<EditGames>[0]): void {
     const problem = onEdit(edit);
-    if (problem) setRefusal(problem);
+    if (problem) setRefused(problem);
     else onClose();
   }
 
@@ -78,7 +82,8 @@ export function GameSheet({ round, opened, onEdit, onClose }: GameSheetProps): R
       onClose={cancel}
       footer={
         <>
-          {refusal && <ErrorText>{refusal.message}</ErrorText>}
+          {refused && !isRemedied && <ErrorText>{refused.message}</ErrorText>}
+          {Remedy && <Remedy game={game} />}
           {stake.ok && (
             <Text variant="detail" tone="accent" center>
               {howItPays(game)}

@@ -1,22 +1,15 @@
 // Start, or the reason that it is disabled and a way to put that right.
-import { playersOf } from '@carryover/core/games/index';
 import { startProblem } from '@carryover/core/round/readiness';
-import type { Round, Seat } from '@carryover/core/round/round';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { lackingHandicap } from '@/components/players/offers';
 import { useRosterEdit } from '@/components/players/useRosterEdit';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useCurrentRound } from '@/lib/round/currentRound';
 import { space } from '@/lib/theme';
-
-const lackingHandicap = ({ games, players }: Round): Seat[] =>
-  games
-    .filter((game) => game.net)
-    .flatMap((game) => playersOf(players, game))
-    .filter((seat) => seat.handicap === null);
 
 interface StartBarProps {
   onOpenPlayer: (playerId: string) => void;

@@ -1,7 +1,8 @@
 // What the roster offers for a seat. The core is asked, so that no rule is written twice.
+import { playersOf } from '@carryover/core/games/index';
 import { applyChange } from '@carryover/core/round/apply';
 import type { PlayerEdit } from '@carryover/core/round/changes';
-import type { Seat } from '@carryover/core/round/round';
+import type { Round, Seat } from '@carryover/core/round/round';
 import type { ViewedRound } from '@/lib/round/viewer';
 
 function wouldApply({ round, viewer }: ViewedRound, edit: PlayerEdit): boolean {
@@ -27,3 +28,9 @@ export const mergeTargets = (viewed: ViewedRound, duplicate: Seat): Seat[] =>
 export const hasOffers = (viewed: ViewedRound, seat: Seat): boolean =>
   viewed.viewer.isOrganizer ||
   (seat.foursome === viewed.viewer.seat?.foursome && (maySetHandicap(viewed, seat) || mayFree(viewed, seat)));
+
+export const lackingHandicap = ({ games, players }: Pick<Round, 'games' | 'players'>): Seat[] =>
+  games
+    .filter((game) => game.net)
+    .flatMap((game) => playersOf(players, game))
+    .filter((seat) => seat.handicap === null);

@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { GameSetup } from '@/components/games/GameSetup';
 import type { EditGames } from '@/components/games/GameSheet';
+import { SetHandicap } from '@/components/players/SetHandicap';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { goBack } from '@/components/ui/Header';
@@ -34,7 +35,7 @@ export default function GamesRoute(): ReactElement {
           late arrival comes in from the next hole.
         </Text>
       )}
-      <GameSetup round={round} onEdit={canEdit ? edit : undefined} />
+      <GameSetup round={round} onEdit={canEdit ? edit : undefined} Remedy={SetHandicap} />
       {!viewer.isOrganizer && (
         <Text variant="detail" center>
           Only the organizer can change the games.

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Empty, Loading, Retry } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { useBrowserBack } from '@/components/ui/useBrowserBack';
 import { refreshRound } from '@/lib/round/actions';
 import { useRound } from '@/lib/round/useRound';
 import { COLUMN_WIDTH, radius, space, themedStyles } from '@/lib/theme';
@@ -56,6 +57,7 @@ export function MoneySheet({ subject: first, onClose }: MoneySheetProps): ReactE
     state.status === 'ready'
       ? subjectTitle(state.round, state.viewer.seat?.playerId ?? null, subject)
       : 'Money';
+  useBrowserBack(onClose);
   const slideAway = (): void => sheet.current?.close();
   return (
     <Modal

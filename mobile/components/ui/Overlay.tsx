@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { themedStyles } from '@/lib/theme';
 import { useReducedMotion } from '@/lib/theme/motion';
 import { ToastHost } from './ToastHost';
+import { useBrowserBack } from './useBrowserBack';
 
 interface OverlayProps {
   label: string;
@@ -14,6 +15,7 @@ interface OverlayProps {
 
 export function Overlay({ label, place, onClose, children }: OverlayProps): ReactElement {
   const styles = useStyles();
+  useBrowserBack(onClose);
   return (
     <Modal
       transparent

@@ -1,0 +1,2 @@
+// On a phone, a Modal is given Android's Back by itself.
+export function useBrowserBack(_onBack: () => void): void {}

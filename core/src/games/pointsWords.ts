@@ -2,7 +2,7 @@
 import { countOf } from '../money/countOf';
 import type { GameCard } from './gameCard';
 import type { BetStory } from './rules';
-import { nameAt, viewerPlace, type Voice } from './voice';
+import { nameAt, teamName, viewerPlace, type Voice } from './voice';
 
 /** By position, then place. Null for a hole that does not count, or a player who is not in on it. */
 export type PointsTable = ((number | null)[] | null)[];
@@ -83,8 +83,9 @@ export function pointsResult(
   if (points === null) return null;
   const own = points[viewerPlace(gameCard, voice)] ?? null;
   if (own !== null) return `${countOf(own, 'point')} for you`;
-  const earned = points.map((each) => each ?? 0);
-  const [best, second] = ranking(earned);
-  const scorer = earned[best] === earned[second] ? 'at best' : `for ${nameAt(gameCard, voice, best, 'you')}`;
-  return `${countOf(earned[best], 'point')} ${scorer}`;
+  const best = Math.max(...points.map((each) => each ?? 0));
+  const leaders = points.flatMap((each, place) => (each === best ? [place] : []));
+  const earned = countOf(best, 'point');
+  if (points.every((each) => each === null || each === best)) return `${earned} each`;
+  return `${earned} for ${leaders.length > 2 ? `${leaders.length} players` : teamName(gameCard, voice, leaders, 'you')}`;
 }

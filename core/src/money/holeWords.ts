@@ -1,10 +1,10 @@
 // One hole in words for one foursome: what is riding on it, and how it went.
 import type { GameCard } from '../games/gameCard';
-import { gameCardsOf, GAMES } from '../games/index';
+import { gameCardsOf, GAMES, gameTitle } from '../games/index';
 import { lineup } from '../games/matchWords';
 import { pickedSides } from '../games/sides';
 import { voiceFor, type Voice } from '../games/voice';
-import type { Card } from '../round/card';
+import type { Card, GameType } from '../round/card';
 import { positionOf } from '../round/holes';
 import { formatMoney } from './format';
 
@@ -12,6 +12,9 @@ export interface GameLine {
   gameId: string;
   text: string;
 }
+
+/** Their results are worded alike, so where two are played each is named. */
+const POINTS_GAMES: readonly GameType[] = ['stableford', 'sixpoint', 'ninepoint'];
 
 /** The games that someone in the foursome plays, the reader's own first. */
 function gamesOf(card: Card, foursome: number, viewerId: string | null): GameCard[] {
@@ -54,9 +57,13 @@ export const ridingOn = (card: Card, foursome: number, hole: number, viewerId: s
 
 /** Phrases to follow "Hole 6: ", such as "halved" and "skin carries". Each is said once. */
 export function holeResults(card: Card, foursome: number, hole: number, viewerId: string | null): GameLine[] {
+  const played = gamesOf(card, foursome, viewerId).map(({ game }) => game.type);
+  const namesPoints = POINTS_GAMES.filter((type) => played.includes(type)).length > 1;
   const lines = linesOf(card, foursome, viewerId, (gameCard, voice) => {
-    const result = GAMES[gameCard.game.type].result(gameCard, positionOf(card, hole), voice);
-    return result === null ? [] : [result];
+    const { game } = gameCard;
+    const result = GAMES[game.type].result(gameCard, positionOf(card, hole), voice);
+    if (result === null) return [];
+    return [namesPoints && POINTS_GAMES.includes(game.type) ? `${gameTitle(game)}: ${result}` : result];
   });
   return lines.filter((line, index) => lines.findIndex(({ text }) => text === line.text) === index);
 }

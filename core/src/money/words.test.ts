@@ -156,6 +156,19 @@ describe('one hole', () => {
     expect(holeResults(card, 1, 5, 'A')).toEqual([]);
   });
 
+  test('points say which game they are in when two give them, and who shares the most', () => {
+    const points = cardOf(
+      [game('stableford', 'ABCD'), game('ninepoint', 'ABC')],
+      { A: '4443', B: '4445', C: '5445', D: '5455' },
+      { players },
+    );
+    const on = (hole, viewerId) => texts(holeResults(points, 1, hole, viewerId));
+    expect(on(4, 'B')).toEqual(['Stableford: 1 point for you', '9-Point: 2 points for you']);
+    expect(on(1, null)).toEqual(['Stableford: 2 points for Ana & Ben', '9-Point: 4 points for Ana & Ben']);
+    expect(on(2, null)).toEqual(['Stableford: 2 points each', '9-Point: 3 points each']);
+    expect(on(3, null)[0]).toBe('Stableford: 2 points for 3 players');
+  });
+
   test('two games of a kind are told apart', () => {
     const twins = cardOf(
       [nassau, game('nassau', 'C v A', { id: 'other' })],

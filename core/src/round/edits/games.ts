@@ -36,8 +36,8 @@ function differences(old: Game, game: Game): string[] {
   return [
     old.stake !== game.stake && `stake ${formatMoney(old.stake)} → ${formatMoney(game.stake)}`,
     old.net !== game.net && `now ${game.net ? 'net' : 'gross'}`,
-    joined.length > 0 && `${mentions(joined)} in`,
-    left.length > 0 && `${mentions(left)} out`,
+    joined.length > 0 && `${mentions(joined)} added`,
+    left.length > 0 && `${mentions(left)} taken out`,
     sameCast && lineup(old) !== lineup(game) && `now ${lineup(game)}`,
     ...options,
   ].filter((difference) => difference !== false);

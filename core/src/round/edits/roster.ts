@@ -51,11 +51,16 @@ function editedSeat(seat: Seat, edit: EditOf<'player.edit'>): Seat {
   return { ...rest, name, handicap, foursome, ...span };
 }
 
+function handicapChange(from: number | null, to: number | null): string {
+  if (to === null) return 'handicap cleared';
+  return from === null ? `handicap set to ${to}` : `handicap ${from} → ${to}`;
+}
+
 function differences(old: Seat, seat: Seat): string[] {
   const { fromHole, leftAfter } = seat;
   return [
     old.name !== seat.name && 'renamed',
-    old.handicap !== seat.handicap && `handicap ${old.handicap ?? '—'} → ${seat.handicap ?? '—'}`,
+    old.handicap !== seat.handicap && handicapChange(old.handicap, seat.handicap),
     old.foursome !== seat.foursome && `moved to group ${seat.foursome}`,
     old.fromHole !== fromHole && (fromHole ? `in from the ${ordinal(fromHole)}` : 'in from the start'),
     old.leftAfter !== leftAfter &&

@@ -87,6 +87,13 @@ test('the development web app, on another origin, may send its token', async () 
 });
 
 describe('settings', () => {
+  test('links lead to HOST when the server listens only there', () => {
+    const urlOn = (HOST) => readConfig({ HOST, PORT: '8080' }).publicUrl;
+    expect(urlOn('127.0.0.1')).toBe('http://127.0.0.1:8080');
+    expect(urlOn('::1')).toBe('http://[::1]:8080');
+    expect(urlOn('0.0.0.0')).toBe(urlOn(undefined));
+  });
+
   test('blank ones count as unset, and the public address is never localhost', () => {
     const config = readConfig({ PORT: ' 8080 ', DATABASE_URL: '', PUBLIC_URL: ' ' });
     expect(config).toMatchObject({ port: 8080, databaseUrl: undefined });

@@ -1,4 +1,5 @@
 // The server's settings, read once from the environment. docs/server.md explains each.
+import { isIPv6 } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { join, resolve } from 'node:path';
 import proxyAddr from 'proxy-addr';
@@ -81,6 +82,12 @@ function localNetworkHost(): string {
   return addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address ?? '127.0.0.1';
 }
 
+/** Links must lead to an address that the server listens on. */
+function linkHost(host: string | undefined): string {
+  if (host === undefined || host === '0.0.0.0' || host === '::') return localNetworkHost();
+  return isIPv6(host) ? `[${host}]` : host;
+}
+
 export function readConfig(environment: Environment): Config {
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
   const { data, error } = settings.safeParse(Object.fromEntries(given));
@@ -91,7 +98,7 @@ export function readConfig(environment: Environment): Config {
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
     databasePoolSize: data.DATABASE_POOL_SIZE,
-    publicUrl: data.PUBLIC_URL?.replace(/\/+$/, '') ?? `http://${localNetworkHost()}:${data.PORT}`,
+    publicUrl: data.PUBLIC_URL?.replace(/\/+$/, '') ?? `http://${linkHost(data.HOST)}:${data.PORT}`,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     defaultRegion: data.DEFAULT_REGION,

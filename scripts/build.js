@@ -1,5 +1,5 @@
 // Builds the targets named on the command line into dist/, skipping those that are up to date.
-import { cpSync, existsSync, rmSync } from 'node:fs';
+import { cpSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { expoEnv, root, run, step } from './steps.js';
 
@@ -17,9 +17,7 @@ async function buildServer() {
   rmSync(join(dist, 'server'), { recursive: true, force: true });
   await build({
     absWorkingDir: root,
-    entryPoints: Object.fromEntries(
-      Object.entries(SERVER_ENTRIES).filter(([, file]) => existsSync(join(root, file))),
-    ),
+    entryPoints: SERVER_ENTRIES,
     outdir: 'dist/server',
     bundle: true,
     platform: 'node',

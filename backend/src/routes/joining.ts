@@ -1,4 +1,5 @@
 // Getting into a round, and turning one down.
+import type { AdoptRequest } from '@carryover/core/protocol/joining';
 import { PROBLEMS } from '@carryover/core/protocol/problem';
 import { parseName } from '@carryover/core/round/fields';
 import { localId, typed, uuid } from '@carryover/core/schemas/fields';
@@ -28,7 +29,7 @@ const joinSchema = z
     error: 'Enter the code',
   });
 
-const adoptSchema = z.object({ guestToken: z.string().max(200) });
+const adoptSchema: z.ZodType<AdoptRequest> = z.object({ guestToken: z.string().max(200) });
 
 export function joiningRoutes(services: Services): Router {
   const router = roundRouter();

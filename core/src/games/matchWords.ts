@@ -52,13 +52,21 @@ export function sidesResult(gameCard: GameCard, sides: Sides, position: number, 
   return outcome === 0 ? 'halved' : `${doing(gameCard, voice, sides[sideAhead(outcome)], 'win')} the hole`;
 }
 
-/** Where a match stands after a position: "you 2 down", "Ana 1 up", "level". */
+/** Where a match stands after a position: "you 2 down", "Ana 1 up", "level", "Ana won". */
 export function matchLine(gameCard: GameCard, match: Match, position: number, voice: Voice): string {
   const lead = leadOf(match, position);
   if (lead === 0) return 'level';
   const viewer = viewerPlace(gameCard, voice);
-  if (viewer >= 0) return `you ${upOrDown(leadFor(sideAt(match.sides, viewer), lead))}`;
-  return `${teamName(gameCard, voice, match.sides[sideAhead(lead)], 'you')} ${Math.abs(lead)} up`;
+  const { first, last, outcomes, sides } = match;
+  const counted = outcomes.slice(first, position + 1).filter((outcome) => outcome !== null).length;
+  const isDecided = Math.abs(lead) > last + 1 - first - counted;
+  if (viewer < 0) {
+    const leaders = teamName(gameCard, voice, sides[sideAhead(lead)], 'you');
+    return `${leaders} ${isDecided ? 'won' : `${Math.abs(lead)} up`}`;
+  }
+  const own = leadFor(sideAt(sides, viewer), lead);
+  if (isDecided) return own > 0 ? 'you won' : 'you lost';
+  return `you ${upOrDown(own)}`;
 }
 
 function matchStatus(lead: number, toPlay: number, counted: number): string {

@@ -145,6 +145,19 @@ describe('one hole', () => {
     expect(ridingOn(card, 2, 5, null)).toEqual([]);
   });
 
+  test('a match that is closed out says so, and one that is dormie or has a hole missing does not', () => {
+    const front = (scores, viewerId) =>
+      texts(ridingOn(cardOf([game('nassau', 'A v B')], scores, { players }), 1, 8, viewerId))[0];
+    const closed = { A: '3334444', B: '4444444' };
+    expect(['A', 'B', null].map((viewerId) => front(closed, viewerId))).toEqual([
+      'Front: you won',
+      'Front: you lost',
+      'Front: Ana won',
+    ]);
+    expect(front({ ...closed, A: '3344444' }, 'A')).toBe('Front: you 2 up');
+    expect(front({ ...closed, A: '333.444' }, 'A')).toBe('Front: you 3 up');
+  });
+
   test('how it went, each phrase once', () => {
     expect(texts(holeResults(card, 1, 3, 'A'))).toEqual(['halved', 'skin carries', '4 points for you']);
     expect(texts(holeResults(card, 1, 1, null))).toEqual([

@@ -64,6 +64,7 @@ export function CellQuestion({ name, par, cell, column, onAnswer }: CellQuestion
           variant="neutral"
           style={styles.tight}
           title={cell.entered === null ? 'No score' : `Keep ${cell.entered}`}
+          disabled={cell.entered === strokes}
           onPress={() => answer(cell.entered)}
         />
       </View>

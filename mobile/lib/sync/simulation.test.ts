@@ -40,11 +40,13 @@ describe(
       await db.execute(
         sql`create trigger forget_id before insert on round_changes for each row execute function forget_id()`,
       );
-      const failures: string[] = [];
-      for (const seed of seedsFrom(1_000_000, 10))
-        await simulate(world, golfers, seed).catch((error) => failures.push(error.message));
+      // Most repeats are harmless even so, and about one seed in eight has one that is not.
+      const TWICE = 'no change is applied twice';
+      let failure = '';
+      for (let seed = 1_000_000; seed < 1_000_100 && !failure.includes(TWICE); seed++)
+        await simulate(world, golfers, seed).catch((error) => (failure = error.message));
       await db.execute(sql`drop function forget_id cascade`);
-      expect(failures.join('\n')).toContain('no change is applied twice');
+      expect(failure).toContain(TWICE);
     });
   },
 );

@@ -20,6 +20,7 @@ test('a code shows the preview and no more, however it is typed', async () => {
     roundId: id,
     courseName: 'Old Mill',
     holes: 18,
+    firstHole: 1,
     status: 'setup',
     joiningOpen: true,
     organizerName: 'Ana',

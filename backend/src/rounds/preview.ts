@@ -6,11 +6,12 @@ import type { Db } from '../db/database';
 import { organizerNameOf } from './summary';
 
 export async function previewOf(db: Db, round: Round, actorId: string | null): Promise<JoinPreview> {
-  const { id: roundId, courseName, holes, status, joiningOpen } = round;
+  const { id: roundId, courseName, holes, firstHole, status, joiningOpen } = round;
   return {
     roundId,
     courseName,
     holes,
+    firstHole,
     status,
     joiningOpen,
     organizerName: await organizerNameOf(db, round),

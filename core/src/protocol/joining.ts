@@ -10,6 +10,7 @@ export interface JoinPreview {
   roundId: string;
   courseName: string;
   holes: 9 | 18;
+  firstHole: 1 | 10;
   status: RoundStatus;
   joiningOpen: boolean;
   organizerName: string;

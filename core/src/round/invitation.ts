@@ -10,10 +10,12 @@ export const joinPath = (code: string): `/join/${string}` => `/join/${code}`;
 export const invitePath = (token: string): `/invite/${string}` => `/invite/${token}`;
 
 /** "18 holes · Skins $5 · Nassau $5" */
-export function roundLine({ holes, games }: Pick<JoinPreview, 'holes' | 'games'>): string {
+export function roundLine(round: Pick<JoinPreview, 'holes' | 'firstHole' | 'games'>): string {
+  const { holes, firstHole, games } = round;
   const all = [...new Set(games.map((game) => `${gameTitle(game)} ${formatMoney(game.stake)}`))];
   const more = all.length > GAMES_NAMED ? [`${all.length - GAMES_NAMED} more`] : [];
-  return [`${holes} holes`, ...all.slice(0, GAMES_NAMED), ...more].join(' · ');
+  const start = firstHole === 10 ? ' from the 10th' : '';
+  return [`${holes} holes${start}`, ...all.slice(0, GAMES_NAMED), ...more].join(' · ');
 }
 
 /** The three lines at the top of an invitation's page. */

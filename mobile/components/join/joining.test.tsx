@@ -36,6 +36,7 @@ const REPLIES = {
       roundId: 'round',
       courseName: 'Old Mill',
       holes: 18,
+      firstHole: 1,
       status: 'setup',
       joiningOpen: true,
       organizerName: 'Ana',

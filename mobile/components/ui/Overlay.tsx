@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { themedStyles } from '@/lib/theme';
 import { useReducedMotion } from '@/lib/theme/motion';
+import { OVERLAY_FADE } from './overlayFade';
 import { ToastHost } from './ToastHost';
 import { useBrowserBack } from './useBrowserBack';
 
@@ -15,6 +16,7 @@ interface OverlayProps {
 
 export function Overlay({ label, place, onClose, children }: OverlayProps): ReactElement {
   const styles = useStyles();
+  const fade = useReducedMotion() ? undefined : OVERLAY_FADE;
   useBrowserBack(onClose);
   return (
     <Modal
@@ -22,16 +24,16 @@ export function Overlay({ label, place, onClose, children }: OverlayProps): Reac
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType={fade?.animationType}
       onRequestClose={onClose}
     >
       <View
         aria-hidden
-        style={[StyleSheet.absoluteFill, styles.scrim]}
+        style={[StyleSheet.absoluteFill, styles.scrim, fade?.style]}
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
       />
-      <KeyboardAvoidingView behavior="padding" style={[styles.layer, { justifyContent: place }]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.layer, { justifyContent: place }, fade?.style]}>
         {children}
       </KeyboardAvoidingView>
       <ToastHost />

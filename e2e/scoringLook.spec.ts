@@ -106,6 +106,7 @@ test('long names, namesakes, partners and a late arrival', async ({ api, phone }
   await keyIn(page, 2, 6);
   await look(page, 'score-long-names');
   await keyIn(page, 5);
+  await expect(page.getByTestId('hole')).toHaveText('Hole 2');
   for (const [hole, partner] of [
     [2, 'Maximiliana'],
     [7, 'Mike S.'],

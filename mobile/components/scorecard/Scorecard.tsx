@@ -49,6 +49,14 @@ function Board({ keeper }: { keeper: Scorekeeper }): ReactElement {
   // The score and the money are drawn first. The words around them follow, and give way to the next tap.
   const deferred = useDeferredValue(scoring);
   const keypadIsDue = deferred.cursor.playerId === null && cursor.playerId !== null;
+  // So does the turn to the next hole, which redraws every row.
+  const step = scoring.steps.at(-1);
+  const justScored = step?.kind === 'score' && step !== deferred.steps.at(-1) ? step.hole : null;
+  const turnIsDue =
+    justScored === deferred.cursor.hole &&
+    justScored !== cursor.hole &&
+    deferred.round.players === round.players;
+  const rows = turnIsDue ? { ...scoring, cursor: deferred.cursor } : scoring;
   const words = { keeper, scoring: keypadIsDue ? scoring : deferred, onOpenHole: setOpenHole };
   return (
     <>
@@ -60,7 +68,7 @@ function Board({ keeper }: { keeper: Scorekeeper }): ReactElement {
       >
         <View style={styles.upper}>
           <MoneyStrip foursome={cursor.foursome} />
-          <HoleView {...{ keeper, scoring, voice, editable }} bets={<HoleBets {...words} />} />
+          <HoleView {...{ keeper, scoring: rows, voice, editable }} bets={<HoleBets {...words} />} />
         </View>
         {!isPinned && <Dock {...words} />}
       </ScrollView>

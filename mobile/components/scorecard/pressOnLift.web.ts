@@ -6,9 +6,9 @@ export const pressOnLift = (onPress: () => void): object => ({
   onTouchEnd(event: TouchEvent<HTMLElement>) {
     // The end of a scroll cannot be cancelled.
     if (!event.cancelable) return;
-    const key = event.currentTarget;
-    const liftedHere = Array.from(event.changedTouches).some(({ clientX, clientY }) =>
-      key.contains(document.elementFromPoint(clientX, clientY)),
+    const { left, right, top, bottom } = event.currentTarget.getBoundingClientRect();
+    const liftedHere = Array.from(event.changedTouches).some(
+      ({ clientX: x, clientY: y }) => x >= left && x <= right && y >= top && y <= bottom,
     );
     if (!liftedHere) return;
     // This stops the click, which would press the key again.

@@ -1,44 +1,56 @@
-// The browser's `Tap`: CSS animates the press, so a tap costs no script per frame.
-import type { KeyboardEvent, ReactElement } from 'react';
-import { Pressable, StyleSheet, type ViewStyle } from 'react-native';
+// The browser's `Tap`. The press is set on the element and animated by CSS, so a touch renders nothing.
+import type { KeyboardEvent, MouseEvent, PointerEvent, ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { PRESS } from '@/lib/theme';
 import { reducedMotion } from '@/lib/theme/motion';
 import { type TapProps, tapStyles } from './tapProps';
 
-export function Tap({ label, style, onPress, role = 'button', ...rest }: TapProps): ReactElement {
-  // react-native-web waits 50 ms before showing a press, and gives the space bar to buttons only.
+// Not `:active`, which a touch screen shows late, or never for a quick tap.
+function sink({ currentTarget: { style } }: PointerEvent<HTMLElement>): void {
+  style.opacity = String(tapStyles.pressed.opacity);
+  if (!reducedMotion.get()) style.scale = String(PRESS.scale);
+}
+
+function rise({ currentTarget: { style } }: PointerEvent<HTMLElement>): void {
+  style.opacity = style.scale = '';
+}
+
+export function Tap({ label, style, onPress, disabled, role = 'button', ...rest }: TapProps): ReactElement {
   const browserProps = {
-    delayPressIn: 0,
+    onPointerDown: disabled ? undefined : sink,
+    onPointerUp: rise,
+    // This follows a cancelled touch too.
+    onPointerLeave: rise,
+    onClick(event: MouseEvent) {
+      event.stopPropagation();
+      if (!disabled) onPress();
+    },
+    // A real button turns these keys into a click by itself.
     onKeyDown(event: KeyboardEvent) {
-      if (event.key !== ' ' || role === 'button' || rest.disabled) return;
+      if (role === 'button' || disabled || (event.key !== ' ' && event.key !== 'Enter')) return;
       event.preventDefault();
       onPress();
     },
   };
   return (
-    <Pressable
-      {...rest}
-      {...browserProps}
+    <View
+      {...(rest as ViewProps)}
+      {...(browserProps as object)}
       role={role}
       aria-label={label}
-      onPress={() => onPress()}
-      style={({ pressed }) => [
-        tapStyles.base,
-        styles.animated,
-        style,
-        pressed && tapStyles.pressed,
-        pressed && !reducedMotion.get() && styles.sunk,
-        rest.disabled && tapStyles.disabled,
-      ]}
+      aria-disabled={disabled ?? undefined}
+      tabIndex={disabled ? -1 : 0}
+      style={[tapStyles.base, styles.tap, style, disabled ? tapStyles.disabled : styles.enabled]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  animated: {
-    transitionProperty: 'transform',
-    transitionDuration: `${PRESS.durationMs}ms`,
+  tap: {
+    touchAction: 'manipulation',
     userSelect: 'none',
+    transitionProperty: 'scale',
+    transitionDuration: `${PRESS.durationMs}ms`,
   } as ViewStyle,
-  sunk: { transform: [{ scale: PRESS.scale }] },
+  enabled: { cursor: 'pointer' },
 });

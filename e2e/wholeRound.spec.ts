@@ -67,6 +67,8 @@ test('18 holes with five games on two phones reach the right settlement, across 
   await play(2, 3);
   await anaDoubles('accept');
   await play(4, 9);
+  // Otherwise the 9th's last score may still be on its way, and be counted below.
+  await ana.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('/change/')));
   await server.halt('SIGKILL');
   await play(10, 12);
   await expect(ana.getByTestId('sync-banner')).toContainText('12 changes waiting');

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Api } from './support/api';
 import { LAN_HOST } from './support/browser';
 import { button, field } from './support/find';
-import { loseSignal, regainSignal, syncBanner } from './support/offline';
+import { loseSignal, queueSent, regainSignal, syncBanner } from './support/offline';
 import { keyIn, scorecardPath } from './support/scorecard';
 import { expect, expectAccessible, screenshots, test } from './support/test';
 
@@ -60,6 +60,7 @@ test('scores entered offline in two tabs all arrive', async ({ api, phone }) => 
   await first.close();
 
   await regainSignal(second);
+  await queueSent(second);
   await expect(syncBanner(second)).toBeHidden();
   const { scores } = await api.getRound(ana, round);
   expect([scores.Ana[0], scores.Ben[0], scores.Dee[0]]).toEqual([4, 5, 7]);
@@ -128,7 +129,7 @@ test('a score that cannot be saved says so, and is still sent', async ({ api, ph
   await expect(syncBanner(page)).toHaveText('Can’t save 1 change · keep the app open');
   await regainSignal(page);
   await expect(syncBanner(page)).toBeHidden();
-  expect((await api.getRound(ana, round)).scores.Ana[0]).toBe(4);
+  await expect.poll(async () => (await api.getRound(ana, round)).scores.Ana[0]).toBe(4);
 });
 
 test('on plain HTTP, scores queue and screens never visited open with no signal', async ({
@@ -167,7 +168,8 @@ test('a round is set up, started and scored with no signal, and gets its code on
   await expect(button(page, /^Code and QR/)).toContainText('Ready once you have signal');
 
   await regainSignal(page);
-  await expect(syncBanner(page)).toBeHidden();
+  // The menu has no banner to wait on.
+  await queueSent(page);
   const round = await api.getRound(ana, { id: new URL(page.url()).pathname.split('/')[2] });
   expect([round.status, ...round.players.map(({ playerId }) => round.scores[playerId][0])]).toEqual([
     'live',

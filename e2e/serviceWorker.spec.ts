@@ -6,7 +6,7 @@ import type { Page } from '@playwright/test';
 import { writeOfflineFiles } from '../scripts/web/offline.js';
 import { Api } from './support/api';
 import { button } from './support/find';
-import { regainSignal, syncBanner } from './support/offline';
+import { queueSent, regainSignal, syncBanner } from './support/offline';
 import { keyIn, scorecardPath } from './support/scorecard';
 import { startServer } from './support/server';
 import { expect, test } from './support/test';
@@ -44,6 +44,7 @@ test('closed on hole 12 with no signal, it reopens there with every score', asyn
   await expect(button(page, /Old Mill/)).toBeVisible();
 
   await regainSignal(page);
+  await queueSent(page);
   await expect(syncBanner(page)).toBeHidden();
   expect((await api.getRound(ana, round)).scores.Ana.slice(10, 13)).toEqual([3, 6, null]);
   const kept = await page.evaluate(async () => {

@@ -1,4 +1,5 @@
 import { paymentsOn, sheetOf, stripNet, sumOf } from './support/money';
+import { queueSent } from './support/offline';
 import { keyIn, scorecardPath } from './support/scorecard';
 import { expect, test } from './support/test';
 
@@ -68,7 +69,7 @@ test('18 holes with five games on two phones reach the right settlement, across 
   await anaDoubles('accept');
   await play(4, 9);
   // Otherwise the 9th's last score may still be on its way, and be counted below.
-  await ana.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('/change/')));
+  await queueSent(ana);
   await server.halt('SIGKILL');
   await play(10, 12);
   await expect(ana.getByTestId('sync-banner')).toContainText('12 changes waiting');

@@ -21,3 +21,8 @@ export async function loseSignal(page: Page): Promise<void> {
 }
 
 export const regainSignal = (page: Page): Promise<void> => page.context().setOffline(false);
+
+/** Waits until the server has answered every change that the phone saved. */
+export async function queueSent(page: Page): Promise<void> {
+  await page.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('/change/')));
+}

@@ -25,3 +25,7 @@ export function createSignal<Value>(initial: Value): Signal<Value> {
 
 export const useSignal = <Value>(signal: Signal<Value>): Value =>
   useSyncExternalStore(signal.subscribe, signal.get);
+
+/** Renders only when the part changes, so it should be a primitive. */
+export const useSignalPart = <Value, Part>(signal: Signal<Value>, partOf: (value: Value) => Part): Part =>
+  useSyncExternalStore(signal.subscribe, () => partOf(signal.get()));

@@ -11,7 +11,7 @@ import { Alerts } from './Alerts';
 let mockPath = '/';
 let mockOpenRounds: object[] = [];
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() }, usePathname: () => mockPath }));
-jest.mock('@/lib/round/useOpenRounds', () => ({ useOpenRounds: () => mockOpenRounds }));
+jest.mock('@/lib/round/useOpenRounds', () => ({ useHasOpenRound: () => mockOpenRounds.length > 0 }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationHandler: jest.fn(),

@@ -8,7 +8,7 @@ import { LocalPushGateway } from '@/lib/push/localGateway';
 import { noticeMessages, roundMessages } from '@/lib/push/messages';
 import { notifier } from '@/lib/push/notifier';
 import { onNotice, onRoundEvent } from '@/lib/round/actions';
-import { useOpenRounds } from '@/lib/round/useOpenRounds';
+import { useHasOpenRound } from '@/lib/round/useOpenRounds';
 import { actorIn } from '@/lib/session/session';
 import { client } from '@/lib/sync/appClient';
 
@@ -20,7 +20,7 @@ const IDLE_SCREEN = /^\/(round\/[^/]+\/lobby)?$/;
 export function Alerts(): null {
   const cache = useQueryClient();
   const path = usePathname();
-  const timeToAsk = useOpenRounds().length > 0 && IDLE_SCREEN.test(path);
+  const timeToAsk = useHasOpenRound() && IDLE_SCREEN.test(path);
 
   useEffect(() => {
     if (timeToAsk) void gateway.register();

@@ -1,7 +1,7 @@
 // Home: the round in play, invitations, the ways into a round, and every past round.
 import { FlashList } from '@shopify/flash-list';
-import { useFocusEffect, useIsFocused } from 'expo-router';
-import { memo, type ReactElement, useCallback, useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Screen } from '@/components/ui/Screen';
@@ -11,21 +11,13 @@ import { openRoundsOf } from '@/lib/home/openRounds';
 import { useRoundList } from '@/lib/home/useRoundList';
 import { cachedRounds, refreshRound } from '@/lib/round/actions';
 import { useOpenRounds } from '@/lib/round/useOpenRounds';
-import type { ViewedRound } from '@/lib/round/viewer';
 import { useRecents } from '@/lib/setup/useRecents';
 import { space, useColors } from '@/lib/theme';
 import { HomeTop } from './HomeTop';
 import { PastRound } from './PastRound';
 
-/** Home stays mounted under the Scorecard, where drawing it again would slow every tap. */
 export function Home(): ReactElement {
-  const current = useOpenRounds();
-  const [held, setHeld] = useState(current);
-  if (useIsFocused() && held !== current) setHeld(current);
-  return <HomeList held={held} />;
-}
-
-const HomeList = memo(function HomeList({ held }: { held: ViewedRound[] }): ReactElement {
+  const held = useOpenRounds();
   const list = useRoundList();
   const { refetch, fetchNextPage, dataUpdatedAt } = list;
   const { invitations = [], finished = [] } = list.data ?? {};
@@ -90,7 +82,7 @@ const HomeList = memo(function HomeList({ held }: { held: ViewedRound[] }): Reac
       />
     </Screen>
   );
-});
+}
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.gutter, paddingTop: space.gutter },

@@ -69,6 +69,7 @@ export function HoleView({ keeper, scoring, voice, editable, bets }: HoleViewPro
               key={seat.playerId}
               {...playerLine(round, seat, hole, voice)}
               keeper={keeper}
+              hole={hole}
               editable={editable}
               selected={editable && seat.playerId === cursor.playerId}
             />

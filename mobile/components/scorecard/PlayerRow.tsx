@@ -1,5 +1,6 @@
 // One player on the hole that is showing. The row selects them for the keypad; the steppers work by themselves.
 import { countOf } from '@carryover/core/money/countOf';
+import { strokesOn } from '@carryover/core/round/holes';
 import { LIMITS } from '@carryover/core/round/limits';
 import { scoreName } from '@carryover/core/round/scoring';
 import { memo, type ReactElement } from 'react';
@@ -8,6 +9,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import type { PlayerLine } from '@/lib/scoring/playerLines';
 import type { Scorekeeper } from '@/lib/scoring/scorekeeper';
+import { useSignalPart } from '@/lib/signal';
 import { radius, space, TAP_SIZE, themedStyles } from '@/lib/theme';
 import { ScoreMark } from './ScoreMark';
 
@@ -37,8 +39,17 @@ const Stepper = memo(function Stepper({ keeper, playerId, name, by, disabled }: 
   );
 });
 
+type NewestScoreProps = Pick<PlayerRowProps, 'keeper' | 'playerId' | 'hole' | 'par'>;
+
+const NewestScore = memo(function NewestScore(props: NewestScoreProps): ReactElement {
+  const { keeper, playerId, hole, par } = props;
+  const strokes = useSignalPart(keeper.state, ({ round }) => strokesOn(round, playerId, hole));
+  return <ScoreMark testID={`score-${playerId}`} strokes={strokes} par={par} />;
+});
+
 interface PlayerRowProps extends PlayerLine {
   keeper: Scorekeeper;
+  hole: number;
   selected: boolean;
   editable: boolean;
 }
@@ -99,7 +110,7 @@ export const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactEl
       {editable && <Stepper {...stepper} by={-1} disabled={strokes === 1} />}
       {isIn && (
         <View aria-hidden={editable} style={styles.score}>
-          <ScoreMark testID={`score-${playerId}`} strokes={strokes} par={par} />
+          <NewestScore keeper={keeper} playerId={playerId} hole={props.hole} par={par} />
         </View>
       )}
       {editable && <Stepper {...stepper} by={1} disabled={strokes === LIMITS.maxStrokes} />}

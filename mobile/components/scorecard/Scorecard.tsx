@@ -2,9 +2,8 @@
 import { seatsIn } from '@carryover/core/round/access';
 import { hasHole } from '@carryover/core/round/holes';
 import { router, useIsFocused } from 'expo-router';
-import { memo, type ReactElement, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { MoneyStrip } from '@/components/money/MoneyStrip';
 import { ScanBanner } from '@/components/scan/ScanBanner';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button } from '@/components/ui/Button';
@@ -13,20 +12,21 @@ import { useScreenAwake } from '@/lib/keepAwake';
 import { voiceOf } from '@/lib/scoring/naming';
 import { mayScore } from '@/lib/scoring/places';
 import type { Scorekeeper } from '@/lib/scoring/scorekeeper';
-import { useSignal } from '@/lib/signal';
+import { useDrawnScoring } from '@/lib/scoring/useDrawnScoring';
 import { space } from '@/lib/theme';
 import { Dock } from './Dock';
 import { useSpareHeight } from './dockSize';
 import { HoleBets } from './HoleBets';
 import { HoleSheet } from './HoleSheet';
 import { HoleView } from './HoleView';
+import { MoneyStrip } from './MoneyStrip';
 import { ThemeSwitch } from './ThemeSwitch';
 
 /** In a window shorter than this a pinned keypad would leave no room for the players. */
 const PINNED_FROM = 460;
 
 function Board({ keeper }: { keeper: Scorekeeper }): ReactElement {
-  const scoring = useSignal(keeper.state);
+  const scoring = useDrawnScoring(keeper);
   const { round, cursor } = scoring;
   const [openHole, setOpenHole] = useState<number | null>(null);
   const { height, fontScale } = useWindowDimensions();
@@ -46,18 +46,7 @@ function Board({ keeper }: { keeper: Scorekeeper }): ReactElement {
 
   const voice = voiceOf(round, keeper.actorId);
   const editable = mayScore(round, keeper.actorId, cursor.foursome);
-  // The score and the money are drawn first. The words around them follow, and give way to the next tap.
-  const deferred = useDeferredValue(scoring);
-  const keypadIsDue = deferred.cursor.playerId === null && cursor.playerId !== null;
-  // So does the turn to the next hole, which redraws every row.
-  const step = scoring.steps.at(-1);
-  const justScored = step?.kind === 'score' && step !== deferred.steps.at(-1) ? step.hole : null;
-  const turnIsDue =
-    justScored === deferred.cursor.hole &&
-    justScored !== cursor.hole &&
-    deferred.round.players === round.players;
-  const rows = turnIsDue ? { ...scoring, cursor: deferred.cursor } : scoring;
-  const words = { keeper, scoring: keypadIsDue ? scoring : deferred, onOpenHole: setOpenHole };
+  const words = { keeper, scoring, onOpenHole: setOpenHole };
   return (
     <>
       <ScrollView
@@ -67,8 +56,8 @@ function Board({ keeper }: { keeper: Scorekeeper }): ReactElement {
         contentContainerStyle={styles.grow}
       >
         <View style={styles.upper}>
-          <MoneyStrip foursome={cursor.foursome} />
-          <HoleView {...{ keeper, scoring: rows, voice, editable }} bets={<HoleBets {...words} />} />
+          <MoneyStrip keeper={keeper} round={round} foursome={cursor.foursome} voice={voice} />
+          <HoleView {...{ keeper, scoring, voice, editable }} bets={<HoleBets {...words} />} />
         </View>
         {!isPinned && <Dock {...words} />}
       </ScrollView>

@@ -10,12 +10,12 @@ import { type SyncStatus, useSyncStatus } from '@/lib/sync/useSyncStatus';
 import { radius, space, themedStyles } from '@/lib/theme';
 import { RefusedSheet } from './RefusedSheet';
 
-function waitingLine({ offline, unsent, slow, unsaved }: SyncStatus): string | null {
-  const changes = countOf(unsent, 'change');
-  if (unsaved && unsent > 0) return `Can’t save ${changes} · keep the app open`;
+function waitingLine({ offline, heldUp, unsaved }: SyncStatus): string | null {
+  const changes = countOf(heldUp, 'change');
+  if (unsaved && heldUp > 0) return `Can’t save ${changes} · keep the app open`;
   if (offline)
-    return unsent > 0 ? `Offline · ${changes} waiting` : 'Offline · scores are saved on this phone';
-  return slow ? `Sending ${changes}…` : null;
+    return heldUp > 0 ? `Offline · ${changes} waiting` : 'Offline · scores are saved on this phone';
+  return heldUp > 0 ? `Sending ${changes}…` : null;
 }
 
 export const SyncBanner = memo(function SyncBanner({ roundId }: { roundId?: string }): ReactElement {

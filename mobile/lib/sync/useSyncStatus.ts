@@ -1,46 +1,59 @@
-// How the phone stands with the server.
+// How the phone stands with the server. An ordinary send changes none of it, so a score renders no banner.
 import { useEffect, useState } from 'react';
-import { shallowEqual } from 'react-redux';
+import { shallowEqual, useStore } from 'react-redux';
 import { ownReplicas, unsentCount } from '../store/selectors';
+import type { AppState } from '../store/store';
 import { useAppSelector } from '../store/useAppSelector';
-import { idOf, type QueuedChange } from './replica';
+import type { QueuedChange } from './replica';
 
-/** An ordinary send is over well before this, so the banner does not flash with every score. */
+/** An ordinary send is over well before this. */
 const SLOW_AFTER_MS = 3000;
 
 export interface SyncStatus {
   offline: boolean;
-  unsent: number;
-  /** The queue has been held up, and has not emptied since. */
-  slow: boolean;
+  /** Unsent changes, once there is no signal, no storage or a slow send. */
+  heldUp: number;
   unsaved: boolean;
   refused: QueuedChange[];
 }
 
 export const useIsOffline = (): boolean => useAppSelector((state) => state.health.offline);
 
-function useIsSlow(oldestChangeId: string | undefined): boolean {
+/** True from when one change has waited too long until the queue is empty. */
+function useIsSlow(roundId?: string): boolean {
+  const store = useStore<AppState>();
   const [slow, setSlow] = useState(false);
-  if (slow && oldestChangeId === undefined) setSlow(false);
   useEffect(() => {
-    if (oldestChangeId === undefined) return;
-    const timer = setTimeout(() => setSlow(true), SLOW_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [oldestChangeId]);
+    let timed: string | undefined;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const timeOldest = (): void => {
+      const waiting = ownReplicas(store.getState(), roundId).flatMap(({ pending }) => pending.slice(0, 1));
+      const oldest = waiting.at(0)?.change.changeId;
+      if (oldest === undefined && slow) setSlow(false);
+      if (oldest === timed) return;
+      timed = oldest;
+      clearTimeout(timer);
+      if (oldest !== undefined) timer = setTimeout(() => setSlow(true), SLOW_AFTER_MS);
+    };
+    timeOldest();
+    const unsubscribe = store.subscribe(timeOldest);
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [store, roundId, slow]);
   return slow;
 }
 
 /** For one round, or for all of them. */
 export function useSyncStatus(roundId?: string): SyncStatus {
-  const oldestChangeId = useAppSelector((state) => {
-    const waiting = ownReplicas(state, roundId).find(({ pending }) => pending.length > 0);
-    return waiting && idOf(waiting.pending[0]);
-  });
+  const offline = useIsOffline();
+  const slow = useIsSlow(roundId);
+  const unsaved = useAppSelector((state) => state.health.unsavedChanges > 0);
   return {
-    offline: useIsOffline(),
-    unsent: useAppSelector((state) => unsentCount(state, roundId)),
-    slow: useIsSlow(oldestChangeId),
-    unsaved: useAppSelector((state) => state.health.unsavedChanges > 0),
+    offline,
+    unsaved,
+    heldUp: useAppSelector((state) => (offline || slow || unsaved ? unsentCount(state, roundId) : 0)),
     refused: useAppSelector(
       (state) => ownReplicas(state, roundId).flatMap(({ refused }) => refused),
       shallowEqual,

@@ -1,46 +1,55 @@
 // The Scorecard's running money: one foursome's nets, with the rest of the field one tap away.
+import { nameOf, type Voice } from '@carryover/core/games/voice';
 import { formatSigned } from '@carryover/core/money/format';
 import { netsOf } from '@carryover/core/money/ledger';
 import { seatsIn } from '@carryover/core/round/access';
-import { shortNames } from '@carryover/core/round/names';
+import type { Round } from '@carryover/core/round/round';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Amount, breakdownLabel } from '@/components/money/Amount';
+import { openBreakdown, usePreloadedSheet } from '@/components/money/openBreakdown';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
-import { useCurrentRound } from '@/lib/round/currentRound';
+import type { Scorekeeper } from '@/lib/scoring/scorekeeper';
+import { useSignalPart } from '@/lib/signal';
 import { radius, space, TAP_SIZE, themedStyles } from '@/lib/theme';
-import { Amount, breakdownLabel } from './Amount';
-import { openBreakdown, usePreloadedSheet } from './openBreakdown';
 
 const FULL_SIZE = 20;
 /** Font size × characters that fits a tile on the narrowest phone. */
 const TILE_FIT = 116;
 
+const TileName = memo(function TileName({ name }: { name: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
+      {name}
+    </Text>
+  );
+});
+
 interface TileProps {
+  keeper: Scorekeeper;
   roundId: string;
   playerId: string;
   name: string;
-  cents: number;
 }
 
-// A score changes few nets, so most tiles skip the render that each tap causes.
-const Tile = memo(function Tile({ roundId, playerId, name, cents }: TileProps): ReactElement {
+const Tile = memo(function Tile({ keeper, roundId, playerId, name }: TileProps): ReactElement {
   const styles = useStyles();
-  const fontSize = Math.min(FULL_SIZE, Math.floor(TILE_FIT / formatSigned(cents).length));
+  const cents = useSignalPart(keeper.state, ({ round }) => netsOf(round)[playerId]);
+  const fontSize = Math.floor(TILE_FIT / formatSigned(cents).length);
   return (
     <Tap
       label={breakdownLabel(name, cents)}
       onPress={() => openBreakdown({ roundId, playerId })}
       style={styles.tile}
     >
-      <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
-        {name}
-      </Text>
+      <TileName name={name} />
       <Amount
         testID={`net-${playerId}`}
         cents={cents}
         adjustsFontSizeToFit
-        style={[styles.net, { fontSize }]}
+        style={[styles.net, fontSize < FULL_SIZE && { fontSize }]}
       />
     </Tap>
   );
@@ -70,22 +79,26 @@ const FieldTile = memo(function FieldTile({
   );
 });
 
-export function MoneyStrip({ foursome }: { foursome: number }): ReactElement {
+interface MoneyStripProps {
+  keeper: Scorekeeper;
+  round: Round;
+  foursome: number;
+  voice: Voice;
+}
+
+export function MoneyStrip({ keeper, round, foursome, voice }: MoneyStripProps): ReactElement {
   const styles = useStyles();
-  const { round, viewer } = useCurrentRound();
   usePreloadedSheet();
-  const nets = netsOf(round);
-  const names = shortNames(round.players);
   const seats = seatsIn(round, foursome);
   return (
     <View testID="money-strip" role="group" aria-label="Money" style={styles.strip}>
-      {seats.map(({ playerId, name }) => (
+      {seats.map(({ playerId }) => (
         <Tile
           key={playerId}
+          keeper={keeper}
           roundId={round.id}
           playerId={playerId}
-          name={playerId === viewer.seat?.playerId ? 'You' : (names.get(playerId) ?? name)}
-          cents={nets[playerId]}
+          name={nameOf(voice, playerId, 'You')}
         />
       ))}
       {seats.length < round.players.length && <FieldTile roundId={round.id} count={round.players.length} />}
@@ -107,5 +120,5 @@ const useStyles = themedStyles((colors) => ({
   },
   field: { flex: 0, flexBasis: TAP_SIZE },
   name: { maxWidth: '100%', fontSize: 12, lineHeight: 15 },
-  net: { lineHeight: 24 },
+  net: { fontSize: FULL_SIZE, lineHeight: 24 },
 }));

@@ -13,44 +13,53 @@ import { Text } from '@/components/ui/Text';
 import type { Scorekeeper } from '@/lib/scoring/scorekeeper';
 import { useSignalPart } from '@/lib/signal';
 import { radius, space, TAP_SIZE, themedStyles } from '@/lib/theme';
+import { SizedBox } from './SizedBox';
 
 const FULL_SIZE = 20;
+const NET_HEIGHT = 24;
 /** Font size × characters that fits a tile on the narrowest phone. */
 const TILE_FIT = 116;
 
-const TileName = memo(function TileName({ name }: { name: string }): ReactElement {
-  const styles = useStyles();
-  return (
-    <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
-      {name}
-    </Text>
-  );
-});
-
-interface TileProps {
+interface NewestNetProps {
   keeper: Scorekeeper;
-  roundId: string;
   playerId: string;
-  name: string;
 }
 
-const Tile = memo(function Tile({ keeper, roundId, playerId, name }: TileProps): ReactElement {
+const NewestNet = memo(function NewestNet({ keeper, playerId }: NewestNetProps): ReactElement {
   const styles = useStyles();
   const cents = useSignalPart(keeper.state, ({ round }) => netsOf(round)[playerId]);
   const fontSize = Math.floor(TILE_FIT / formatSigned(cents).length);
+  return (
+    <Amount
+      testID={`net-${playerId}`}
+      cents={cents}
+      adjustsFontSizeToFit
+      style={[styles.net, fontSize < FULL_SIZE && { fontSize }]}
+    />
+  );
+});
+
+interface TileProps extends NewestNetProps {
+  roundId: string;
+  name: string;
+  /** For screen readers. */
+  cents: number;
+}
+
+const Tile = memo(function Tile({ keeper, roundId, playerId, name, cents }: TileProps): ReactElement {
+  const styles = useStyles();
   return (
     <Tap
       label={breakdownLabel(name, cents)}
       onPress={() => openBreakdown({ roundId, playerId })}
       style={styles.tile}
     >
-      <TileName name={name} />
-      <Amount
-        testID={`net-${playerId}`}
-        cents={cents}
-        adjustsFontSizeToFit
-        style={[styles.net, fontSize < FULL_SIZE && { fontSize }]}
-      />
+      <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
+        {name}
+      </Text>
+      <SizedBox width="100%" height={NET_HEIGHT}>
+        <NewestNet keeper={keeper} playerId={playerId} />
+      </SizedBox>
     </Tap>
   );
 });
@@ -99,6 +108,7 @@ export function MoneyStrip({ keeper, round, foursome, voice }: MoneyStripProps):
           roundId={round.id}
           playerId={playerId}
           name={nameOf(voice, playerId, 'You')}
+          cents={netsOf(round)[playerId]}
         />
       ))}
       {seats.length < round.players.length && <FieldTile roundId={round.id} count={round.players.length} />}
@@ -120,5 +130,5 @@ const useStyles = themedStyles((colors) => ({
   },
   field: { flex: 0, flexBasis: TAP_SIZE },
   name: { maxWidth: '100%', fontSize: 12, lineHeight: 15 },
-  net: { fontSize: FULL_SIZE, lineHeight: 24 },
+  net: { fontSize: FULL_SIZE, lineHeight: NET_HEIGHT },
 }));

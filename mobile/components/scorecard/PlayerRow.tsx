@@ -11,7 +11,8 @@ import type { PlayerLine } from '@/lib/scoring/playerLines';
 import type { Scorekeeper } from '@/lib/scoring/scorekeeper';
 import { useSignalPart } from '@/lib/signal';
 import { radius, space, TAP_SIZE, themedStyles } from '@/lib/theme';
-import { ScoreMark } from './ScoreMark';
+import { ROW_MARK, ScoreMark } from './ScoreMark';
+import { SizedBox } from './SizedBox';
 
 interface StepperProps {
   keeper: Scorekeeper;
@@ -110,7 +111,9 @@ export const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactEl
       {editable && <Stepper {...stepper} by={-1} disabled={strokes === 1} />}
       {isIn && (
         <View aria-hidden={editable} style={styles.score}>
-          <NewestScore keeper={keeper} playerId={playerId} hole={props.hole} par={par} />
+          <SizedBox width={ROW_MARK} height={ROW_MARK}>
+            <NewestScore keeper={keeper} playerId={playerId} hole={props.hole} par={par} />
+          </SizedBox>
         </View>
       )}
       {editable && <Stepper {...stepper} by={1} disabled={strokes === LIMITS.maxStrokes} />}

@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { radius, themedStyles } from '@/lib/theme';
 
+export const ROW_MARK = 40;
+
 interface ScoreMarkProps {
   strokes: Strokes;
   par: number;
@@ -39,7 +41,7 @@ export const ScoreMark = memo(function ScoreMark({
 
 const useStyles = themedStyles((colors) => ({
   mark: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  row: { width: 40, height: 40 },
+  row: { width: ROW_MARK, height: ROW_MARK },
   cell: { width: 32, height: 32 },
   tiny: { width: 24, height: 24 },
   inner: { position: 'absolute', top: 2, right: 2, bottom: 2, left: 2 },

@@ -2,7 +2,7 @@
 import { seatsIn } from '@carryover/core/round/access';
 import { hasHole } from '@carryover/core/round/holes';
 import { router, useIsFocused } from 'expo-router';
-import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScanBanner } from '@/components/scan/ScanBanner';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -83,9 +83,7 @@ interface ScorecardProps {
   isLive: boolean;
 }
 
-/** Takes nothing that a score changes, so a tap leaves the frame alone. */
-export const Scorecard = memo(function Scorecard(props: ScorecardProps): ReactElement {
-  const { keeper, roundId, courseName, isGuest, isLive } = props;
+export function Scorecard({ keeper, roundId, courseName, isGuest, isLive }: ScorecardProps): ReactElement {
   useScreenAwake(useIsFocused() && isLive);
   return (
     <Screen
@@ -114,7 +112,7 @@ export const Scorecard = memo(function Scorecard(props: ScorecardProps): ReactEl
       {keeper && <Board keeper={keeper} />}
     </Screen>
   );
-});
+}
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },

@@ -1,13 +1,22 @@
 // Moves this phone on when its round starts or ends, and notes the code that leads back to it.
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import type { ViewedRound } from '@/lib/round/viewer';
+import { shallowEqual } from 'react-redux';
+import { viewedIn } from '@/lib/round/viewer';
+import { useAppSelector } from '@/lib/store/useAppSelector';
 import { roundPath } from './paths';
 import { rememberWayBack } from './wayBack';
 
-export function useFollowRound(viewed: ViewedRound | null): void {
-  const { id: roundId, status, joinCode: code } = viewed?.round ?? {};
-  const playerId = viewed?.viewer.seat?.playerId;
+export function useFollowRound(id: string): void {
+  const { roundId, status, code, playerId } = useAppSelector((state) => {
+    const { round, viewer } = viewedIn(state, id) ?? {};
+    return {
+      roundId: round?.id,
+      status: round?.status,
+      code: round?.joinCode,
+      playerId: viewer?.seat?.playerId,
+    };
+  }, shallowEqual);
   const focused = useIsFocused();
   const followed = useRef({ roundId, status });
 

@@ -3,32 +3,30 @@ import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { actorIn } from '../session/session';
 import { replicaIn } from '../store/selectors';
-import type { AppState } from '../store/store';
 import { useAppSelector } from '../store/useAppSelector';
 import { client } from '../sync/appClient';
-import { type ViewedRound, type Viewer, viewerOf } from './viewer';
+import { type ViewedRound, viewedIn } from './viewer';
 
 type Absence = 'loading' | 'unreachable' | 'gone' | 'notMember';
 
 export type RoundState = { status: Absence } | ({ status: 'ready' } & ViewedRound);
 
-function absenceIn(state: AppState, roundId: string): Absence {
-  if (actorIn(state.session, roundId) === undefined) return 'notMember';
-  return replicaIn(state, roundId)?.absence ?? 'loading';
-}
-
-function viewerIn(state: AppState, roundId: string): Viewer | null {
-  const replica = replicaIn(state, roundId);
-  return replica?.shown ? viewerOf(replica.shown, replica.actorId, state.session.user?.id) : null;
+/** Why there is no round to show, or null once there is. */
+export function useAbsence(roundId: string): Absence | null {
+  useEffect(() => client.watch(roundId), [roundId]);
+  return useAppSelector((state) => {
+    if (actorIn(state.session, roundId) === undefined) return 'notMember';
+    const replica = replicaIn(state, roundId);
+    return replica?.shown ? null : (replica?.absence ?? 'loading');
+  });
 }
 
 export function useRound(roundId: string): RoundState {
-  useEffect(() => client.watch(roundId), [roundId]);
+  const absence = useAbsence(roundId);
   const round = useAppSelector((state) => replicaIn(state, roundId)?.shown);
-  const viewer = useAppSelector((state) => viewerIn(state, roundId), shallowEqual);
-  const absence = useAppSelector((state) => absenceIn(state, roundId));
+  const viewer = useAppSelector((state) => viewedIn(state, roundId)?.viewer, shallowEqual);
   return useMemo(
-    () => (round && viewer ? { status: 'ready', round, viewer } : { status: absence }),
+    () => (round && viewer ? { status: 'ready', round, viewer } : { status: absence ?? 'loading' }),
     [round, viewer, absence],
   );
 }

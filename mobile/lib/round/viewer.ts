@@ -1,6 +1,8 @@
 // Who is looking at a round.
 import { isOrganizer, seatOf } from '@carryover/core/round/access';
 import type { Round, Seat } from '@carryover/core/round/round';
+import { replicaIn } from '../store/selectors';
+import type { AppState } from '../store/store';
 
 export interface Viewer {
   actorId: string;
@@ -21,3 +23,9 @@ export const viewerOf = (round: Round, actorId: string, userId: string | undefin
   isOrganizer: isOrganizer(round, actorId),
   isGuest: actorId !== userId,
 });
+
+export function viewedIn(state: AppState, roundId: string): ViewedRound | null {
+  const replica = replicaIn(state, roundId);
+  if (!replica?.shown) return null;
+  return { round: replica.shown, viewer: viewerOf(replica.shown, replica.actorId, state.session.user?.id) };
+}

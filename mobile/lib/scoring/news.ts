@@ -7,6 +7,7 @@ import { seatById, seatsIn } from '@carryover/core/round/access';
 import type { Game, Press } from '@carryover/core/round/card';
 import { isComplete, playingOrder, positionOf, strokesOn } from '@carryover/core/round/holes';
 import type { Correction, Round } from '@carryover/core/round/round';
+import { shallowEqual } from 'react-redux';
 import { type CellId, cellKey, type Cursor } from './cursor';
 import { isCorrection, isSamePress, type ScoreStep, type Step, subjectOf, withStep } from './steps';
 
@@ -14,6 +15,10 @@ export function gamesIn(round: Round, foursome: number): Game[] {
   const ids = seatsIn(round, foursome).map(({ playerId }) => playerId);
   return round.games.filter(({ playerIds }) => playerIds.some((id) => ids.includes(id)));
 }
+
+/** The server's answer to a score changes only the revision and the stamps, and no card shows either. */
+export const looksTheSame = (before: Round, round: Round): boolean =>
+  shallowEqual(before, { ...round, revision: before.revision, stamps: before.stamps });
 
 export const newlyFilled = (before: Round, round: Round, foursome: number): CellId[] =>
   seatsIn(round, foursome)

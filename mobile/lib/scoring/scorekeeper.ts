@@ -11,7 +11,15 @@ import type { Feel } from '../haptics';
 import { createSignal, type Signal } from '../signal';
 import * as cursors from './cursor';
 import type { CellId, Cursor, Place } from './cursor';
-import { newAutomaticPress, newCalls, newlyFilled, pressesIn, stillCurrent, withCorrections } from './news';
+import {
+  looksTheSame,
+  newAutomaticPress,
+  newCalls,
+  newlyFilled,
+  pressesIn,
+  stillCurrent,
+  withCorrections,
+} from './news';
 import { homeFoursome, mayScore, openingPlace, placeOf } from './places';
 import { isSamePress, standing, type Step, subjectOf, undoing, withStep } from './steps';
 
@@ -63,7 +71,7 @@ export class Scorekeeper {
   /** Takes in the round after a change made anywhere else: another phone, a scan, the organizer's edits. */
   follow = (round: Round): void => {
     const { round: before, cursor, steps: known } = this.state.get();
-    if (this.submitting || round === before) return;
+    if (this.submitting || looksTheSame(before, round)) return;
     const wasMoved = seatOf(round, this.actorId)?.foursome !== seatOf(before, this.actorId)?.foursome;
     if (wasMoved || seatsIn(round, cursor.foursome).length === 0 || !hasHole(round, cursor.hole))
       return this.openCard(homeFoursome(round, this.actorId), round);

@@ -5,7 +5,7 @@ import type { Scorekeeper, Scoring } from './scorekeeper';
 
 /** A keypad that is coming back cannot wait, as the next key may be on its way. */
 const canTrail = (before: Scoring, { round, cursor }: Scoring): boolean =>
-  round.scores !== before.round.scores &&
+  round !== before.round &&
   round.players === before.round.players &&
   (before.cursor.playerId !== null || cursor.playerId === null);
 

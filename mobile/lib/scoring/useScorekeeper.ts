@@ -1,9 +1,8 @@
 // One scorekeeper for each round, shared by the Scorecard and the full card.
-import type { Round } from '@carryover/core/round/round';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { feel } from '../haptics';
 import { peekRound, submit } from '../round/actions';
-import { useCurrentRound } from '../round/currentRound';
+import { useRoundPart } from '../round/currentRound';
 import { client } from '../sync/appClient';
 import { toast } from '../toast';
 import { recallPlace, rememberPlace } from './placeMemory';
@@ -11,14 +10,15 @@ import { Scorekeeper } from './scorekeeper';
 
 const keepers = new Map<string, Scorekeeper>();
 
-async function openKeeper(key: string, round: Round, actorId: string): Promise<void> {
-  const left = await recallPlace(round.id);
-  if (keepers.has(key)) return;
+async function openKeeper(key: string, roundId: string, actorId: string): Promise<void> {
+  const left = await recallPlace(roundId);
+  const round = peekRound(roundId);
+  if (keepers.has(key) || round === null) return;
   const keeper = new Scorekeeper(round, left, {
     actorId,
     feel,
-    submit: (edit) => submit(round.id, edit),
-    remember: (place) => rememberPlace(round.id, place),
+    submit: (edit) => submit(roundId, edit),
+    remember: (place) => rememberPlace(roundId, place),
     complain: (message) => toast(message, { tone: 'error' }),
   });
   keepers.set(key, keeper);
@@ -26,15 +26,15 @@ async function openKeeper(key: string, round: Round, actorId: string): Promise<v
 
 /** Undefined for the moment that it takes to read the remembered hole. */
 export function useScorekeeper(): Scorekeeper | undefined {
-  const { round, viewer } = useCurrentRound();
-  const roundId = round.id;
-  const key = `${viewer.actorId}/${roundId}`;
+  const roundId = useRoundPart(({ round }) => round.id);
+  const actorId = useRoundPart(({ viewer }) => viewer.actorId);
+  const key = `${actorId}/${roundId}`;
   const [, setOpened] = useState<string>();
   const keeper = keepers.get(key);
 
   useEffect(() => {
-    if (!keeper) void openKeeper(key, round, viewer.actorId).then(() => setOpened(key));
-  }, [keeper, key, round, viewer.actorId]);
+    if (!keeper) void openKeeper(key, roundId, actorId).then(() => setOpened(key));
+  }, [keeper, key, roundId, actorId]);
 
   useLayoutEffect(() => {
     if (!keeper) return;

@@ -2,6 +2,7 @@
 import type { Profile } from '@carryover/core/protocol/accounts';
 import { unsentCount } from '../store/selectors';
 import { useAppSelector } from '../store/useAppSelector';
+import { useScreenSelector } from '../store/useScreenSelector';
 
 export const useUser = (): Profile | null => useAppSelector((state) => state.session.user);
 
@@ -9,4 +10,4 @@ export const useUser = (): Profile | null => useAppSelector((state) => state.ses
 export const useHasGuestPass = (roundId?: string): boolean =>
   useAppSelector((state) => state.session.passes.some((pass) => pass.roundId === (roundId ?? pass.roundId)));
 
-export const useUnsentCount = (): number => useAppSelector((state) => unsentCount(state));
+export const useUnsentCount = (): number => useScreenSelector((state) => unsentCount(state));

@@ -2,22 +2,18 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { MissingRound } from '@/components/lobby/MissingRound';
-import { LatestRound, RestWhenCovered } from '@/components/round/RestWhenCovered';
 import { useFollowRound } from '@/lib/links/useFollowRound';
-import { useRound } from '@/lib/round/useRound';
-
-// Made once, so that a new score renders only the screens that read the round.
-const screens = (
-  <Stack
-    screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
-    screenLayout={({ children }) => <RestWhenCovered>{children}</RestWhenCovered>}
-  />
-);
+import { CurrentRoundId } from '@/lib/round/currentRound';
+import { useAbsence } from '@/lib/round/useRound';
 
 export default function RoundLayout(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const state = useRound(id);
-  useFollowRound(state.status === 'ready' ? state : null);
-  if (state.status !== 'ready') return <MissingRound roundId={id} reason={state.status} />;
-  return <LatestRound value={state}>{screens}</LatestRound>;
+  const absence = useAbsence(id);
+  useFollowRound(id);
+  if (absence !== null) return <MissingRound roundId={id} reason={absence} />;
+  return (
+    <CurrentRoundId value={id}>
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
+    </CurrentRoundId>
+  );
 }

@@ -2,20 +2,18 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Scorecard } from '@/components/scorecard/Scorecard';
-import { useCurrentRound } from '@/lib/round/currentRound';
+import { useRoundPart } from '@/lib/round/currentRound';
 import { useScorekeeper } from '@/lib/scoring/useScorekeeper';
 
 export default function ScoreScreen(): ReactElement {
-  const { round, viewer } = useCurrentRound();
+  // Nothing that a score changes, so a tap leaves the screen's frame alone.
+  const { status, ...frame } = useRoundPart(({ round, viewer }) => ({
+    roundId: round.id,
+    courseName: round.courseName,
+    status: round.status,
+    isGuest: viewer.isGuest,
+  }));
   const keeper = useScorekeeper();
-  if (round.status === 'setup') return <Redirect href={`/round/${round.id}/lobby`} />;
-  return (
-    <Scorecard
-      keeper={keeper}
-      roundId={round.id}
-      courseName={round.courseName}
-      isGuest={viewer.isGuest}
-      isLive={round.status === 'live'}
-    />
-  );
+  if (status === 'setup') return <Redirect href={`/round/${frame.roundId}/lobby`} />;
+  return <Scorecard {...frame} keeper={keeper} isLive={status === 'live'} />;
 }

@@ -11,6 +11,7 @@ import type { PlayerLine } from '@/lib/scoring/playerLines';
 import type { Scorekeeper } from '@/lib/scoring/scorekeeper';
 import { useSignalPart } from '@/lib/signal';
 import { radius, space, TAP_SIZE, themedStyles } from '@/lib/theme';
+import { pressOnLift } from './pressOnLift';
 import { ROW_MARK, ScoreMark } from './ScoreMark';
 import { SizedBox } from './SizedBox';
 
@@ -24,12 +25,14 @@ interface StepperProps {
 
 const Stepper = memo(function Stepper({ keeper, playerId, name, by, disabled }: StepperProps): ReactElement {
   const styles = useStyles();
+  const press = (): void => keeper.nudge(playerId, by);
   return (
     <Tap
       testID={`${by > 0 ? 'more' : 'fewer'}-${playerId}`}
       label={`${name}: one stroke ${by > 0 ? 'more' : 'fewer'}`}
       disabled={disabled}
-      onPress={() => keeper.nudge(playerId, by)}
+      onPress={press}
+      {...(!disabled && pressOnLift(press))}
       style={styles.stepper}
     >
       <View style={styles.stepperFace}>

@@ -2,7 +2,7 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { PanResponder, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-const STARTS_AT = 24;
+export const SWIPE_STARTS_AT = 24;
 /** Measured from where the swipe was recognised. */
 const TURNS_AT = 24;
 
@@ -17,7 +17,7 @@ export function Swipeable({ onTurn, style, children }: SwipeableProps): ReactEle
   const { panHandlers } = useMemo(() => {
     return PanResponder.create({
       onMoveShouldSetPanResponderCapture(_, { dx, dy }) {
-        return Math.abs(dx) > STARTS_AT && Math.abs(dx) > 2 * Math.abs(dy);
+        return Math.abs(dx) > SWIPE_STARTS_AT && Math.abs(dx) > 2 * Math.abs(dy);
       },
       onPanResponderGrant: () => setDrag(0),
       onPanResponderMove: (_, { dx }) => setDrag(dx),

@@ -1,3 +1,3 @@
-// A phone presses a key as the finger lifts. The browser's twin of this file makes a browser do the same.
+// A phone presses a control as the finger lifts. The browser's twin of this file makes a browser do the same.
 
 export const pressOnLift = (_onPress: () => void): object => ({});

@@ -1,5 +1,13 @@
 // The app's state. The sync code works out each new value; the store holds it and tells the screens.
-import { configureStore, createSlice, type PayloadAction, type Store, Tuple } from '@reduxjs/toolkit';
+import {
+  configureStore,
+  createAction,
+  createSlice,
+  type PayloadAction,
+  type Store,
+  Tuple,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { type Session, SIGNED_OUT } from '../session/session';
 import { keyOf, type Replica, type ReplicaId } from '../sync/replica';
 
@@ -22,18 +30,15 @@ const session = createSlice({
   reducers: { sessionChanged: (_, { payload }: PayloadAction<Session>) => payload },
 });
 
-const replicas = createSlice({
-  name: 'replicas',
-  initialState: {} as AppState['replicas'],
-  reducers: {
-    replicaChanged(state, { payload }: PayloadAction<Replica>) {
-      state[keyOf(payload)] = payload;
-    },
-    replicaDropped(state, { payload }: PayloadAction<ReplicaId>) {
-      delete state[keyOf(payload)];
-    },
-  },
-});
+export const replicaChanged = createAction<Replica>('replicas/changed');
+export const replicaDropped = createAction<ReplicaId>('replicas/dropped');
+
+// Not a slice, which would freeze each round. The games read frozen arrays more slowly.
+function replicas(state: AppState['replicas'] = {}, action: UnknownAction): AppState['replicas'] {
+  if (replicaChanged.match(action)) return { ...state, [keyOf(action.payload)]: action.payload };
+  if (!replicaDropped.match(action)) return state;
+  return Object.fromEntries(Object.entries(state).filter(([key]) => key !== keyOf(action.payload)));
+}
 
 const health = createSlice({
   name: 'health',
@@ -46,14 +51,13 @@ const health = createSlice({
 });
 
 export const { sessionChanged } = session.actions;
-export const { replicaChanged, replicaDropped } = replicas.actions;
 export const { healthChanged } = health.actions;
 
 export type AppStore = Store<AppState>;
 
 export const createStore = (): AppStore =>
   configureStore({
-    reducer: { session: session.reducer, replicas: replicas.reducer, health: health.reducer },
+    reducer: { session: session.reducer, replicas, health: health.reducer },
     // The default checks walk every round on every tap, and the dev tools would show tokens.
     middleware: () => new Tuple(),
     devTools: false,

@@ -45,6 +45,8 @@ test('the fullest card fits a small phone offline, and the keypad never moves', 
   await keyIn(page, 8);
   await expectSteady();
   await look(page, 'score-moved-on');
+  const result = page.getByTestId('notice').getByText(/^Hole 17: .* · \+\d+ ›$/);
+  expect(await result.evaluate((line) => line.scrollHeight - line.clientHeight), 'cut short').toBeLessThan(2);
 
   for (let height = 650; height <= 860; height += 6) {
     await page.setViewportSize({ width: 375, height });

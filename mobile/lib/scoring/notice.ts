@@ -21,6 +21,7 @@ import type { Round } from '@carryover/core/round/round';
 import { pickUpScore, scoreName } from '@carryover/core/round/scoring';
 import type { Place } from './cursor';
 import { movedBy } from './news';
+import { packTags, tagsAt } from './ridingTags';
 import type { Alert } from './scorekeeper';
 import type { ScoreStep, Step } from './steps';
 
@@ -40,11 +41,17 @@ export interface Notice {
 const gameById = (round: Round, gameId: string): Game | undefined =>
   round.games.find(({ id }) => id === gameId);
 
-/** "halved, skin carries" */
-const resultWords = (round: Round, { foursome, hole }: Place, voice: Voice): string =>
-  holeResults(round, foursome, hole, voice.viewerId)
-    .map(({ text }) => text)
-    .join(', ');
+/** In characters: what fits after "Hole 18: " in two lines of the narrowest phone. */
+const RESULT_LENGTH = 64;
+
+/** "halved, skin carries". With many games, the results that matter most and a count of the rest. */
+function resultWords(round: Round, place: Place, voice: Voice): string {
+  const results = holeResults(round, place.foursome, place.hole, voice.viewerId);
+  const whole = results.map(({ text }) => text).join(', ');
+  if (whole.length <= RESULT_LENGTH) return whole;
+  const [kept] = packTags(tagsAt(round, place, voice), 1, RESULT_LENGTH);
+  return kept.map(({ text }) => text).join(' · ');
+}
 
 function holeNotice(round: Round, place: Place, voice: Voice): Notice {
   const { hole, foursome } = place;

@@ -28,6 +28,21 @@ it('says which game each result of a played hole belongs to', () => {
   ]);
 });
 
+it('names the Cube when its hole is halved', () => {
+  const table = new Table('AB', [game('cube', 'A v B'), game('skins', 'AB')]);
+  table.play(1, { A: 4, B: 4 });
+  const tags = tagsAt(table.round, { foursome: 1, hole: 1 }, voiceOf(table.round, ORGANIZER));
+  expect(texts([tags])).toEqual([['Cube: halved', 'No skin']]);
+});
+
+it('keeps a match that is still open before one that is over', () => {
+  const table = new Table('AB', [game('nassau', 'A v B')]);
+  for (let hole = 1; hole <= 5; hole++) table.play(hole, { A: 5, B: 4 });
+  const tags = tagsAt(table.round, { foursome: 1, hole: 6 }, voiceOf(table.round, ORGANIZER));
+  expect(tags[0].text).toBe('Front: you lost');
+  expect(texts(packTags(tags, 1, 32))).toEqual([['Overall: you 5 down', '+1 ›']]);
+});
+
 it('never takes more rows than it is given, and counts every tag that it leaves out', () => {
   const tag = fc.record({ text: fc.stringMatching(/^[a-z]{1,70}$/), isPrize: fc.boolean(), rank: fc.nat(6) });
   const holds = fc.property(fc.array(tag), fc.integer({ min: 1, max: 4 }), (tags, rowCount) => {

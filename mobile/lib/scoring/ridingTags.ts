@@ -17,13 +17,16 @@ export interface Tag {
   rank: number;
 }
 
-/** Their own words name them, and each hole is a prize of its own. */
+/** Each hole is a prize of its own. */
 const PRIZE_GAMES: readonly GameType[] = ['skins', 'cube'];
 
 /** A tag's padding and the gap after it, in characters. */
 const TAG_MARGIN = 3;
 
 const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** A match that is over, as `matchLine` words it. */
+const isDecided = (text: string): boolean => / (won|lost)$/.test(text);
 
 /** What is riding on the hole or, once the foursome has played it, how it went. */
 export function tagsAt(round: Round, { foursome, hole }: Place, { viewerId }: Voice): Tag[] {
@@ -33,13 +36,14 @@ export function tagsAt(round: Round, { foursome, hole }: Place, { viewerId }: Vo
   return lines.map(({ gameId, text }, index) => {
     const game = games.find(({ id }) => id === gameId) as Game;
     const isPrize = PRIZE_GAMES.includes(game.type);
-    const isLater = lines[index - 1]?.gameId === gameId;
+    const isLater = lines.slice(0, index).some((line) => line.gameId === gameId && !isDecided(line.text));
     const isOthers = viewerId !== null && !game.playerIds.includes(viewerId);
-    const isNamed = isPrize || !isPlayed || games.length === 1 || text.startsWith(gameTitle(game));
+    const namesItself = game.type === 'skins' || text.includes(gameTitle(game));
+    const isNamed = namesItself || !isPlayed || games.length === 1;
     return {
       text: isNamed ? capitalized(text) : `${gameTitle(game)}: ${text}`,
       isPrize,
-      rank: (isOthers ? 4 : 0) + (isLater ? 2 : isPrize || game.sides ? 0 : 1),
+      rank: (isDecided(text) ? 8 : 0) + (isOthers ? 4 : 0) + (isLater ? 2 : isPrize || game.sides ? 0 : 1),
     };
   });
 }

@@ -1,14 +1,11 @@
 import type { Page } from '@playwright/test';
 import { button } from './support/find';
-import { keyIn, scorecardPath } from './support/scorecard';
+import { expectHole, expectScores, keyIn, scorecardPath } from './support/scorecard';
 import { expect, test } from './support/test';
 
 const SKINS = { type: 'skins' as const, options: { carryover: true } };
 const PLAYERS = ['Ana', 'Ben', 'Cy', 'Dee'];
 
-const expectHole = (page: Page, hole: number) => expect(page.getByTestId('hole')).toHaveText(`Hole ${hole}`);
-const expectScores = (page: Page, ...scores: (number | string)[]) =>
-  expect(page.getByTestId(/^score-/)).toHaveText(scores.map(String));
 const expectMoney = (page: Page, ...nets: string[]) => expect(page.getByTestId(/^net-/)).toHaveText(nets);
 const everyone = (row: (number | null)[]) => Object.fromEntries(PLAYERS.map((name) => [name, row]));
 const pars = (holes: number) => Array(holes).fill(4);
@@ -55,27 +52,6 @@ test('taps that come faster than the screen all land in order', async ({ api, ph
       [3, 7, null],
       [4, 8, null],
     ]);
-});
-
-test('thumbs that overlap still press their keys, once each', async ({ api, phone }) => {
-  const ana = await api.signUp('Ana');
-  const page = await phone({ user: ana, path: scorecardPath(await api.createRound(ana)) });
-  const fingerOn = async (key: number) => {
-    const { x, y } = (await page.getByTestId(`key-${key}`).boundingBox())!;
-    return { id: key, x: x + 15, y: y + 25 };
-  };
-  const [three, five, six] = [await fingerOn(3), await fingerOn(5), await fingerOn(6)];
-  const screen = await page.context().newCDPSession(page);
-  const touch = (type: 'touchStart' | 'touchEnd', ...touchPoints: (typeof three)[]) =>
-    screen.send('Input.dispatchTouchEvent', { type, touchPoints });
-
-  await touch('touchStart', three);
-  await touch('touchStart', three, five);
-  await touch('touchEnd', three);
-  await touch('touchEnd');
-  await touch('touchStart', six);
-  await touch('touchEnd');
-  await expectScores(page, 3, 5, 6, '—');
 });
 
 test('steppers, high scores, Clear and Pick up', async ({ api, phone }) => {

@@ -1,5 +1,5 @@
 // Works the Scorecard as a golfer does.
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 export const scorecardPath = (round: { id: string }): string => `/round/${round.id}/score`;
 
@@ -7,3 +7,9 @@ export const scorecardPath = (round: { id: string }): string => `/round/${round.
 export async function keyIn(page: Page, ...keys: (number | string)[]): Promise<void> {
   for (const key of keys) await page.getByTestId(`key-${key}`).filter({ visible: true }).tap();
 }
+
+export const expectHole = (page: Page, hole: number): Promise<void> =>
+  expect(page.getByTestId('hole')).toHaveText(`Hole ${hole}`);
+
+export const expectScores = (page: Page, ...scores: (number | string)[]): Promise<void> =>
+  expect(page.getByTestId(/^score-/)).toHaveText(scores.map(String));

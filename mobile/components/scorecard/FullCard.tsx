@@ -22,6 +22,7 @@ import { space, TAP_SIZE, themedStyles } from '@/lib/theme';
 import { HoleRow, NameRow, TotalRow } from './CardGrid';
 import { confirmPickUp } from './confirmPickUp';
 import { Keypad } from './Keypad';
+import { PINNED_KEYS } from './pressOnLift';
 
 const ROW_HEIGHT = TAP_SIZE + 1;
 
@@ -111,7 +112,7 @@ export function FullCard({ keeper }: { keeper: Scorekeeper }): ReactElement {
         </Text>
       </ScrollView>
       {fixing ? (
-        <View style={styles.keypad}>
+        <View style={[styles.keypad, PINNED_KEYS]}>
           <Keypad
             caption={`${whose(grid.voice, fixing.playerId)} ${ordinal(fixing.hole)}`}
             par={parOf(round, fixing.hole)}

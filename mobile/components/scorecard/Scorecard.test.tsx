@@ -119,6 +119,22 @@ it('redraws only the two rows and the line that a score changes', async () => {
   expect(mockRendered.sort()).toEqual(["Ben's 1st: 5, bogey", 'player-Ben', 'player-Cy']);
 });
 
+it('drops a player who is removed while their score is being drawn', async () => {
+  await openScorecard();
+  keyIn(4);
+  const round = peekRound(`round-${rounds}`);
+  const removal = { type: 'player.remove', playerId: 'Dee', changeId: 'removal', editedAt: 9 };
+  const without = applyChange(round, removal, { actorId: 'organizer', now: 9 }).round;
+  act(() => {
+    keyIn(5);
+    client.rounds.acceptRound(without);
+  });
+  expect(screen.getAllByTestId(/^net-/)).toHaveLength(3);
+  expect(
+    screen.getAllByTestId(/^score-/, { includeHiddenElements: true }).map(({ props }) => props.children),
+  ).toEqual([4, 5, '—']);
+});
+
 it('applauds a birdie without holding up the next score', async () => {
   const scoresOn = await openScorecard();
   keyIn(3, 4);

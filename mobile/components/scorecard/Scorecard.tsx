@@ -20,6 +20,7 @@ import { HoleBets } from './HoleBets';
 import { HoleSheet } from './HoleSheet';
 import { HoleView } from './HoleView';
 import { MoneyStrip } from './MoneyStrip';
+import { PINNED_KEYS } from './pressOnLift';
 import { ThemeSwitch } from './ThemeSwitch';
 
 /** In a window shorter than this a pinned keypad would leave no room for the players. */
@@ -61,7 +62,11 @@ function Board({ keeper }: { keeper: Scorekeeper }): ReactElement {
         </View>
         {!isPinned && <Dock {...words} />}
       </ScrollView>
-      {isPinned && <Dock {...words} />}
+      {isPinned && (
+        <View style={PINNED_KEYS}>
+          <Dock {...words} />
+        </View>
+      )}
       {openHole !== null && hasHole(round, openHole) && (
         <HoleSheet
           round={round}
@@ -109,7 +114,7 @@ export function Scorecard({ keeper, roundId, courseName, isGuest, isLive }: Scor
         </>
       }
     >
-      {keeper && <Board keeper={keeper} />}
+      {keeper && <Board key={`${keeper.actorId}/${roundId}`} keeper={keeper} />}
     </Screen>
   );
 }

@@ -1,7 +1,14 @@
 // Presses a key or a stepper as the finger lifts. A browser's click comes later, and never comes for a thumb
 // that landed before the other had lifted.
 import type { Touch, TouchEvent } from 'react';
+import type { ViewStyle } from 'react-native';
 import { SWIPE_STARTS_AT } from './Swipeable';
+
+/** For keys outside anything that scrolls. A browser would take a thumb that rolls for a scroll, and drop the tap. */
+export const PINNED_KEYS = { touchAction: 'pinch-zoom' } as ViewStyle;
+
+/** Chromium makes no click for a finger that has moved further. */
+const CLICKS_WITHIN = 15;
 
 type ControlTouch = TouchEvent<HTMLElement>;
 
@@ -16,23 +23,30 @@ function onTouchStart(event: ControlTouch): void {
   for (const finger of fingersOf(event)) landings.set(finger.identifier, finger);
 }
 
-function onTouchMove(event: ControlTouch): void {
-  for (const { identifier, clientX, clientY } of fingersOf(event)) {
-    const landing = landings.get(identifier);
-    if (landing && Math.hypot(clientX - landing.clientX, clientY - landing.clientY) > SWIPE_STARTS_AT)
-      landings.delete(identifier);
-  }
+function travelOf({ identifier, clientX, clientY }: Touch): number {
+  const landing = landings.get(identifier);
+  return landing ? Math.hypot(clientX - landing.clientX, clientY - landing.clientY) : Infinity;
 }
+
+function onTouchMove(event: ControlTouch): void {
+  for (const finger of fingersOf(event))
+    if (travelOf(finger) > SWIPE_STARTS_AT) landings.delete(finger.identifier);
+}
+
+/** The browser has taken the touch for a scroll. */
+const onPointerCancel = (): void => landings.clear();
 
 export const pressOnLift = (onPress: () => void): object => ({
   onTouchStart,
   onTouchMove,
+  onPointerCancel,
   onTouchEnd(event: ControlTouch) {
-    const stayed = fingersOf(event).filter(({ identifier }) => landings.delete(identifier));
-    // The end of a scroll cannot be cancelled.
-    if (stayed.length === 0 || !event.cancelable) return;
-    // This stops the click, which would press the control again.
-    event.preventDefault();
-    onPress();
+    for (const finger of fingersOf(event)) {
+      const travel = travelOf(finger);
+      if (!landings.delete(finger.identifier)) continue;
+      // Cancelling stops the click, which would press again. Where that is not allowed, a still finger is left to it.
+      if (event.cancelable) event.preventDefault();
+      if (event.cancelable || travel > CLICKS_WITHIN) onPress();
+    }
   },
 });

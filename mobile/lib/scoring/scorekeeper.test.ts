@@ -65,6 +65,17 @@ describe('the keypad', () => {
     expect(phone.remembered).toEqual([{ foursome: 1, hole: 2 }]);
   });
 
+  it('has nothing to redraw when the server confirms a score', () => {
+    const table = new Table('ABCD', [skins()]);
+    const { keeper, keys } = phoneAt(table);
+    keys(4);
+    const drawn = keeper.state.get();
+    keeper.follow({ ...table.round, revision: 99, stamps: { ...table.round.stamps } });
+    expect(keeper.state.get()).toBe(drawn);
+    keeper.follow({ ...table.round, revision: 100, status: 'finished' });
+    expect(keeper.state.get().round.status).toBe('finished');
+  });
+
   it('puts any 72 taps on the card in order, from the 1st or the 10th', () => {
     const taps = fc.array(fc.integer({ min: 1, max: 15 }), { minLength: 72, maxLength: 72 });
     const playsOut = (strokes: number[], firstHole: 1 | 10) => {

@@ -234,6 +234,21 @@ test('to-par and the card’s totals count only the holes played', async ({ api,
   await expect(page.getByTestId('row-Ana')).toContainText('+5 thru 9');
 });
 
+test('a no-show dropped on another phone leaves the open card, and the money follows', async ({
+  api,
+  phone,
+}) => {
+  const ana = await api.signUp('Ana');
+  const round = await api.createRound(ana, { games: [SKINS] });
+  const page = await phone({ user: ana, path: scorecardPath(round) });
+  await keyIn(page, 4, 5, 5);
+  await expectMoney(page, '$0', '$0', '$0', '$0');
+
+  await api.change(ana, round, { type: 'player.remove', playerId: 'Dee' });
+  await expectScores(page, 4, 5, 5);
+  await expectMoney(page, '+$10', '−$5', '−$5');
+});
+
 test('a match goes on while another player has no scores', async ({ api, phone }) => {
   const ana = await api.signUp('Ana');
   const round = await api.createRound(ana, {

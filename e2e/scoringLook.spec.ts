@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { createBusyRound } from './support/busyRound';
 import { button } from './support/find';
 import { keyIn, scorecardPath } from './support/scorecard';
@@ -134,6 +134,22 @@ test('in a phone browser’s short window the selected player stays in view', as
   await expect(page.getByTestId('score-Dee')).toBeInViewport({ ratio: 1 });
   await keyIn(page, 4);
   await expect(page.getByTestId('net-Dee')).toBeInViewport({ ratio: 1 });
+});
+
+test('the strip’s colours follow the money and the theme', async ({ api, phone }) => {
+  const ana = await api.signUp('Ana');
+  const round = await api.createRound(ana, { players: [ana, 'Ben'], games: [{ type: 'skins' }] });
+  const page = await phone({ user: ana, path: scorecardPath(round) });
+  const colorOf = (text: Locator) => text.evaluate((element) => getComputedStyle(element).color);
+  const wonOnHole = button(page, /^Your money on hole 1/).getByText('+$5');
+
+  await keyIn(page, 4, 5);
+  const darkWin = await colorOf(wonOnHole);
+  await expect(page.getByTestId('net-Ana')).toHaveCSS('color', darkWin);
+  await expect(page.getByTestId('net-Ben')).not.toHaveCSS('color', darkWin);
+  await button(page, 'Light theme').tap();
+  await expect(wonOnHole).not.toHaveCSS('color', darkWin);
+  await expect(page.getByTestId('net-Ana')).toHaveCSS('color', await colorOf(wonOnHole));
 });
 
 test('a short window scrolls, and the light theme is one tap away', async ({ api, phone }) => {

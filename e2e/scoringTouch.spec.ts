@@ -74,6 +74,18 @@ test('a short scroll that starts on a key enters nothing', async ({ api, phone }
   await expectScores(page, 5, '—', '—', '—');
 });
 
+test('a key sinks under a finger and rises when it lifts', async ({ api, phone }) => {
+  const ana = await api.signUp('Ana');
+  const page = await phone({ user: ana, path: scorecardPath(await api.createRound(ana)) });
+  const { on, touch } = await fingersOn(page);
+
+  await touch('touchStart', await on('key-5'));
+  await expect(page.getByTestId('key-5')).toHaveCSS('scale', '0.96');
+  await expectScores(page, '—', '—', '—', '—');
+  await touch('touchEnd');
+  await expect(page.getByTestId('key-5')).toHaveCSS('scale', 'none');
+});
+
 test('the last score of a hole and its money are drawn before the card turns', async ({ api, phone }) => {
   const ana = await api.signUp('Ana');
   const round = await api.createRound(ana, { games: [{ type: 'skins' }] });

@@ -20,7 +20,7 @@ interface AmountProps extends FigureProps {
   label?: string;
 }
 
-const toneOf = (cents: number): Tone => (cents > 0 ? 'win' : cents < 0 ? 'loss' : 'text');
+export const toneOf = (cents: number): Tone => (cents > 0 ? 'win' : cents < 0 ? 'loss' : 'text');
 
 const written = (cents: number, isPayment?: boolean): string =>
   isPayment ? formatMoney(cents) : formatSigned(cents);

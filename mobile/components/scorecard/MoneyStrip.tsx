@@ -6,43 +6,29 @@ import { seatsIn } from '@carryover/core/round/access';
 import type { Round } from '@carryover/core/round/round';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Amount, breakdownLabel } from '@/components/money/Amount';
+import { breakdownLabel, toneOf } from '@/components/money/Amount';
 import { openBreakdown, usePreloadedSheet } from '@/components/money/openBreakdown';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import type { Scorekeeper } from '@/lib/scoring/scorekeeper';
-import { useSignalPart } from '@/lib/signal';
 import { radius, space, TAP_SIZE, themedStyles } from '@/lib/theme';
-import { SizedBox } from './SizedBox';
+import { type Figure, LiveFigure } from './LiveFigure';
 
 const FULL_SIZE = 20;
-const NET_HEIGHT = 24;
+const NET_BOX = { width: '100%', height: 24 } as const;
 /** Font size × characters that fits a tile on the narrowest phone. */
 const TILE_FIT = 116;
 
-interface NewestNetProps {
-  keeper: Scorekeeper;
-  playerId: string;
+function netFigure(cents: number): Figure {
+  const text = formatSigned(cents);
+  return { text, tone: toneOf(cents), fontSize: Math.min(FULL_SIZE, Math.floor(TILE_FIT / text.length)) };
 }
 
-const NewestNet = memo(function NewestNet({ keeper, playerId }: NewestNetProps): ReactElement {
-  const styles = useStyles();
-  const cents = useSignalPart(keeper.state, ({ round }) => netsOf(round)[playerId]);
-  const fontSize = Math.floor(TILE_FIT / formatSigned(cents).length);
-  return (
-    <Amount
-      testID={`net-${playerId}`}
-      cents={cents}
-      adjustsFontSizeToFit
-      style={[styles.net, fontSize < FULL_SIZE && { fontSize }]}
-    />
-  );
-});
-
-interface TileProps extends NewestNetProps {
+interface TileProps {
+  keeper: Scorekeeper;
+  playerId: string;
   roundId: string;
   name: string;
-  /** For screen readers. */
   cents: number;
 }
 
@@ -57,9 +43,16 @@ const Tile = memo(function Tile({ keeper, roundId, playerId, name, cents }: Tile
       <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
         {name}
       </Text>
-      <SizedBox width="100%" height={NET_HEIGHT}>
-        <NewestNet keeper={keeper} playerId={playerId} />
-      </SizedBox>
+      <LiveFigure
+        testID={`net-${playerId}`}
+        keeper={keeper}
+        valueIn={(round) => netsOf(round)[playerId] ?? cents}
+        figureOf={netFigure}
+        box={NET_BOX}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.net}
+      />
     </Tap>
   );
 });
@@ -130,5 +123,5 @@ const useStyles = themedStyles((colors) => ({
   },
   field: { flex: 0, flexBasis: TAP_SIZE },
   name: { maxWidth: '100%', fontSize: 12, lineHeight: 15 },
-  net: { fontSize: FULL_SIZE, lineHeight: NET_HEIGHT },
+  net: { lineHeight: NET_BOX.height },
 }));

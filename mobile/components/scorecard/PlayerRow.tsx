@@ -9,11 +9,10 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import type { PlayerLine } from '@/lib/scoring/playerLines';
 import type { Scorekeeper } from '@/lib/scoring/scorekeeper';
-import { useSignalPart } from '@/lib/signal';
 import { radius, space, TAP_SIZE, themedStyles } from '@/lib/theme';
+import { LiveFigure } from './LiveFigure';
 import { pressOnLift } from './pressOnLift';
-import { ROW_MARK, ScoreMark } from './ScoreMark';
-import { SizedBox } from './SizedBox';
+import { MOST_SCORE_SCALE, scoreFigure, ScoreRing } from './ScoreMark';
 
 interface StepperProps {
   keeper: Scorekeeper;
@@ -43,12 +42,29 @@ const Stepper = memo(function Stepper({ keeper, playerId, name, by, disabled }: 
   );
 });
 
-type NewestScoreProps = Pick<PlayerRowProps, 'keeper' | 'playerId' | 'hole' | 'par'>;
+const SCORE_BOX = { width: 38, height: 38 };
 
-const NewestScore = memo(function NewestScore(props: NewestScoreProps): ReactElement {
-  const { keeper, playerId, hole, par } = props;
-  const strokes = useSignalPart(keeper.state, ({ round }) => strokesOn(round, playerId, hole));
-  return <ScoreMark testID={`score-${playerId}`} strokes={strokes} par={par} />;
+type RowScoreProps = Pick<PlayerRowProps, 'keeper' | 'playerId' | 'hole' | 'strokes' | 'par'>;
+
+const RowScore = memo(function RowScore({
+  keeper,
+  playerId,
+  hole,
+  strokes,
+  par,
+}: RowScoreProps): ReactElement {
+  return (
+    <ScoreRing size="row" strokes={strokes} par={par}>
+      <LiveFigure
+        testID={`score-${playerId}`}
+        keeper={keeper}
+        valueIn={(round) => (playerId in round.scores ? strokesOn(round, playerId, hole) : strokes)}
+        figureOf={(newest) => scoreFigure(newest, 'row')}
+        box={SCORE_BOX}
+        maxFontSizeMultiplier={MOST_SCORE_SCALE}
+      />
+    </ScoreRing>
+  );
 });
 
 interface PlayerRowProps extends PlayerLine {
@@ -114,9 +130,7 @@ export const PlayerRow = memo(function PlayerRow(props: PlayerRowProps): ReactEl
       {editable && <Stepper {...stepper} by={-1} disabled={strokes === 1} />}
       {isIn && (
         <View aria-hidden={editable} style={styles.score}>
-          <SizedBox width={ROW_MARK} height={ROW_MARK}>
-            <NewestScore keeper={keeper} playerId={playerId} hole={props.hole} par={par} />
-          </SizedBox>
+          <RowScore keeper={keeper} playerId={playerId} hole={props.hole} strokes={strokes} par={par} />
         </View>
       )}
       {editable && <Stepper {...stepper} by={1} disabled={strokes === LIMITS.maxStrokes} />}

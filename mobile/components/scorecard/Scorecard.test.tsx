@@ -132,7 +132,7 @@ it('drops a player who is removed while their score is being drawn', async () =>
   expect(screen.getAllByTestId(/^net-/)).toHaveLength(3);
   expect(
     screen.getAllByTestId(/^score-/, { includeHiddenElements: true }).map(({ props }) => props.children),
-  ).toEqual([4, 5, '—']);
+  ).toEqual(['4', '5', '—']);
 });
 
 it('applauds a birdie without holding up the next score', async () => {

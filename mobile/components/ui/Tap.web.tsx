@@ -2,25 +2,18 @@
 import type { KeyboardEvent, MouseEvent, PointerEvent, ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { PRESS } from '@/lib/theme';
-import { reducedMotion } from '@/lib/theme/motion';
+import { rise, sink } from './pressFeedback';
 import { type TapProps, tapStyles } from './tapProps';
 
-// Not `:active`, which a touch screen shows late, or never for a quick tap.
-function sink({ currentTarget: { style } }: PointerEvent<HTMLElement>): void {
-  style.opacity = String(tapStyles.pressed.opacity);
-  if (!reducedMotion.get()) style.scale = String(PRESS.scale);
-}
-
-function rise({ currentTarget: { style } }: PointerEvent<HTMLElement>): void {
-  style.opacity = style.scale = '';
-}
+const onDown = ({ currentTarget }: PointerEvent<HTMLElement>): void => sink(currentTarget);
+const onUp = ({ currentTarget }: PointerEvent<HTMLElement>): void => rise(currentTarget);
 
 export function Tap({ label, style, onPress, disabled, role = 'button', ...rest }: TapProps): ReactElement {
   const browserProps = {
-    onPointerDown: disabled ? undefined : sink,
-    onPointerUp: rise,
+    onPointerDown: disabled ? undefined : onDown,
+    onPointerUp: onUp,
     // This follows a cancelled touch too.
-    onPointerLeave: rise,
+    onPointerLeave: onUp,
     onClick(event: MouseEvent) {
       event.stopPropagation();
       if (!disabled) onPress();

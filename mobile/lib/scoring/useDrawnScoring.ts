@@ -13,13 +13,14 @@ export function useDrawnScoring({ state }: Scorekeeper): Scoring {
   const [drawn, setDrawn] = useState(state.get);
   useLayoutEffect(() => {
     let before = state.get();
-    setDrawn(before);
-    return state.subscribe(() => {
+    const draw = (): void => {
       const next = state.get();
       if (canTrail(before, next)) startTransition(() => setDrawn(next));
       else setDrawn(next);
       before = next;
-    });
+    };
+    draw();
+    return state.subscribe(draw);
   }, [state]);
   return drawn;
 }

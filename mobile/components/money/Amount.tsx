@@ -1,4 +1,4 @@
-// The one way in which money is shown. Given its source, an amount is a button that opens its breakdown.
+// Money, signed and coloured. Given its source, an amount is a button that opens its breakdown.
 import { formatMoney, formatSigned } from '@carryover/core/money/format';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,7 +6,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Text, type TextProps, type Tone } from '@/components/ui/Text';
 import { type AmountSource, openBreakdown, usePreloadedSheet } from './openBreakdown';
 
-interface FigureProps extends Pick<TextProps, 'style' | 'testID' | 'adjustsFontSizeToFit'> {
+interface FigureProps extends Pick<TextProps, 'style' | 'testID'> {
   cents: number;
   size?: 'detail' | 'row' | 'figure' | 'display';
   /** A payment is nobody's win or loss, so it has no sign or colour. */

@@ -32,13 +32,10 @@ function labelOf(gameCard: GameCard, voice: Voice): string {
 }
 
 function linesOf(
-  card: Card,
-  foursome: number,
-  viewerId: string | null,
+  gameCards: readonly GameCard[],
+  voice: Voice,
   phrasesOf: (gameCard: GameCard, voice: Voice) => string[],
 ): GameLine[] {
-  const voice = voiceFor(card, viewerId);
-  const gameCards = gamesOf(card, foursome, viewerId);
   return gameCards.flatMap((gameCard) => {
     const { id: gameId, type } = gameCard.game;
     const hasTwin = gameCards.some(({ game }) => game.type === type && game.id !== gameId);
@@ -51,15 +48,16 @@ function linesOf(
 
 /** "3 skins riding", "Front: you 2 up", "Cube $20 (2×)". */
 export const ridingOn = (card: Card, foursome: number, hole: number, viewerId: string | null): GameLine[] =>
-  linesOf(card, foursome, viewerId, (gameCard, voice) =>
+  linesOf(gamesOf(card, foursome, viewerId), voiceFor(card, viewerId), (gameCard, voice) =>
     GAMES[gameCard.game.type].riding(gameCard, positionOf(card, hole), voice),
   );
 
 /** Phrases to follow "Hole 6: ", such as "halved" and "skin carries". Each is said once. */
 export function holeResults(card: Card, foursome: number, hole: number, viewerId: string | null): GameLine[] {
-  const played = gamesOf(card, foursome, viewerId).map(({ game }) => game.type);
+  const gameCards = gamesOf(card, foursome, viewerId);
+  const played = gameCards.map(({ game }) => game.type);
   const namesPoints = POINTS_GAMES.filter((type) => played.includes(type)).length > 1;
-  const lines = linesOf(card, foursome, viewerId, (gameCard, voice) => {
+  const lines = linesOf(gameCards, voiceFor(card, viewerId), (gameCard, voice) => {
     const { game } = gameCard;
     const result = GAMES[game.type].result(gameCard, positionOf(card, hole), voice);
     if (result === null) return [];

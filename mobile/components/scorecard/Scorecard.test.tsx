@@ -1,5 +1,4 @@
 import { applyChange } from '@carryover/core/round/apply';
-import { defaultPars, defaultStrokeIndexes } from '@carryover/core/round/course';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Stack } from 'expo-router';
@@ -11,6 +10,7 @@ import ScoreScreen from '@/app/round/[id]/score';
 import { acceptJoin, peekRound } from '@/lib/round/actions';
 import { AppProvider } from '@/lib/store/AppProvider';
 import { client } from '@/lib/sync/appClient';
+import { buildRound } from '@/test/buildRound';
 
 jest.mock('expo-haptics', () => ({
   selectionAsync: jest.fn(async () => {}),
@@ -42,11 +42,8 @@ async function openScorecard() {
   const roundId = `round-${++rounds}`;
   const guestId = `guest-${rounds}`;
   const setup = {
-    courseName: 'Old Mill',
-    holes: 18,
-    firstHole: 1,
-    par: defaultPars(18),
-    strokeIndex: defaultStrokeIndexes(18),
+    roundId,
+    organizerId: 'organizer',
     players: IDS.map((name, seat) => ({
       playerId: name,
       name,
@@ -58,15 +55,10 @@ async function openScorecard() {
       { id: 'own', type: 'skins', stake: 500, playerIds: IDS.slice(0, 4), net: false, options: {} },
     ],
   };
-  const round = [
-    ['organizer', { type: 'round.create', roundId, setup }],
-    ['organizer', { type: 'round.start' }],
-    [guestId, { type: 'seat.take', playerId: 'Ana' }],
-  ].reduce(
-    (before, [actorId, edit], now) =>
-      applyChange(before, { ...edit, changeId: `change-${now}`, editedAt: now }, { actorId, now }).round,
-    null,
-  );
+  const round = buildRound(setup, [
+    { type: 'round.start' },
+    { type: 'seat.take', playerId: 'Ana', actorId: guestId },
+  ]);
   await client.start();
   await acceptJoin({ round, playerId: 'Ana', guestId, token: 'token' });
   renderRouter(

@@ -1,13 +1,12 @@
 // The app's own client on a phone's modules, against a socket that the test speaks through.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { applyChange } from '@carryover/core/round/apply';
-import { defaultPars, defaultStrokeIndexes } from '@carryover/core/round/course';
 import { eventFor } from '@carryover/core/round/events';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { acceptJoin, peekRound, submit } from '@/lib/round/actions';
 import { signIn, signOut } from '@/lib/session/actions';
 import { AppProvider } from '@/lib/store/AppProvider';
 import { client } from '@/lib/sync/appClient';
+import { buildRound } from '@/test/buildRound';
 import { SyncBanner } from './SyncBanner';
 
 let socket;
@@ -38,13 +37,6 @@ beforeEach(async () => {
   global.fetch = () => Promise.reject(new TypeError('Network request failed'));
   roundId += 'r';
   const id = `ana-${roundId}`;
-  const course = {
-    courseName: 'Old Mill',
-    holes: 9,
-    firstHole: 1,
-    par: defaultPars(9),
-    strokeIndex: defaultStrokeIndexes(9),
-  };
   const players = ['Ana', 'Ben'].map((name) => ({
     playerId: name,
     name,
@@ -52,14 +44,9 @@ beforeEach(async () => {
     foursome: 1,
     userId: name === 'Ana' ? id : null,
   }));
-  const round = [
-    { type: 'round.create', roundId, setup: { ...course, players, games: [] } },
+  const round = buildRound({ roundId, organizerId: id, holes: 9, players, games: [] }, [
     { type: 'round.start' },
-  ].reduce(
-    (before, edit) =>
-      applyChange(before, { ...edit, changeId: edit.type, editedAt: 0 }, { actorId: id, now: 0 }).round,
-    null,
-  );
+  ]);
   await client.start();
   await signIn({ token: 'secret', user: { id, name: 'Ana' } });
   await acceptJoin({ round, playerId: 'Ana' });

@@ -13,6 +13,7 @@ import { voiceOf } from '@/lib/scoring/naming';
 import { mayScore } from '@/lib/scoring/places';
 import type { Scorekeeper } from '@/lib/scoring/scorekeeper';
 import { useDrawnScoring } from '@/lib/scoring/useDrawnScoring';
+import { keyOf } from '@/lib/sync/replica';
 import { space } from '@/lib/theme';
 import { Dock } from './Dock';
 import { useSpareHeight } from './dockSize';
@@ -114,7 +115,7 @@ export function Scorecard({ keeper, roundId, courseName, isGuest, isLive }: Scor
         </>
       }
     >
-      {keeper && <Board key={`${keeper.actorId}/${roundId}`} keeper={keeper} />}
+      {keeper && <Board key={keyOf({ actorId: keeper.actorId, roundId })} keeper={keeper} />}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { feel } from '../haptics';
 import { peekRound, submit } from '../round/actions';
 import { useRoundPart } from '../round/currentRound';
 import { client } from '../sync/appClient';
+import { keyOf } from '../sync/replica';
 import { toast } from '../toast';
 import { recallPlace, rememberPlace } from './placeMemory';
 import { Scorekeeper } from './scorekeeper';
@@ -28,7 +29,7 @@ async function openKeeper(key: string, roundId: string, actorId: string): Promis
 export function useScorekeeper(): Scorekeeper | undefined {
   const roundId = useRoundPart(({ round }) => round.id);
   const actorId = useRoundPart(({ viewer }) => viewer.actorId);
-  const key = `${actorId}/${roundId}`;
+  const key = keyOf({ actorId, roundId });
   const [, setOpened] = useState<string>();
   const keeper = keepers.get(key);
 
